@@ -1,0 +1,35 @@
+// The server of one end-to-end worker: a temporary database, the exported preview, and control routes under /dev.
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import express, { type Express } from 'express';
+import { createTemporaryDatabase, dropDatabase } from './database.js';
+import { startDevServer } from './startDevServer.js';
+
+const previewDirectory = path.resolve(process.argv[2] as string);
+const databaseUrl = await createTemporaryDatabase();
+const fileDirectory = await mkdtemp(path.join(tmpdir(), 'twinporch-'));
+
+function extendApp(app: Express): void {
+  app.use(express.static(previewDirectory));
+  app.get('/sign-in', (_request, response) => response.sendFile('index.html', { root: previewDirectory }));
+  app.get('/dev/mails', (_request, response) => response.json(server.mails));
+  app.get('/dev/pushes', (_request, response) => response.json(server.pushSender.sends));
+  app.get('/dev/clock', (_request, response) => response.json({ now: server.context.clock.now() }));
+  app.post('/dev/clock', express.json(), async (request, response) => {
+    await server.advanceClock(request.body.durationMs);
+    response.end();
+  });
+}
+
+const server = await startDevServer({
+  environment: { DATABASE_URL: databaseUrl, FILE_DIRECTORY: fileDirectory, APP_LINK_URL: '/' },
+  extendApp,
+});
+
+process.send?.({ url: server.url, databaseUrl });
+process.once('disconnect', async () => {
+  await server.stop();
+  await Promise.all([dropDatabase(databaseUrl), rm(fileDirectory, { recursive: true })]);
+  process.exit();
+});

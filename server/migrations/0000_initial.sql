@@ -1,0 +1,231 @@
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text,
+	"email_confirmed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "accounts_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "email_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"account_id" uuid,
+	"child_id" uuid,
+	"device_name" text NOT NULL,
+	"password_reset_expires_at" timestamp (3) with time zone,
+	"revoked_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "children" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"birth_year" integer NOT NULL,
+	"avatar" text NOT NULL,
+	"pin_hash" text NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	"archived_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "holiday_rules" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"group_id" uuid NOT NULL,
+	"child_ids" uuid[] NOT NULL,
+	"note" text NOT NULL,
+	"reply_by" date,
+	"handover_location" text NOT NULL,
+	"status" text NOT NULL,
+	"proposed_by" uuid NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"name" text NOT NULL,
+	"anchor" jsonb NOT NULL,
+	"offset_days" integer NOT NULL,
+	"night_count" integer NOT NULL,
+	"even_year_parent_id" uuid NOT NULL,
+	"odd_year_parent_id" uuid NOT NULL,
+	"start_time" text,
+	"end_time" text,
+	"start_date" date NOT NULL,
+	"effective_from" date,
+	"ends_rule_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "overrides" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"group_id" uuid NOT NULL,
+	"child_ids" uuid[] NOT NULL,
+	"note" text NOT NULL,
+	"reply_by" date,
+	"handover_location" text NOT NULL,
+	"status" text NOT NULL,
+	"proposed_by" uuid NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"name" text NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"parent_id" uuid NOT NULL,
+	"start_time" text,
+	"end_time" text
+);
+--> statement-breakpoint
+CREATE TABLE "patterns" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"group_id" uuid NOT NULL,
+	"child_ids" uuid[] NOT NULL,
+	"note" text NOT NULL,
+	"reply_by" date,
+	"handover_location" text NOT NULL,
+	"status" text NOT NULL,
+	"proposed_by" uuid NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"type" text NOT NULL,
+	"start_date" date NOT NULL,
+	"sequence" uuid[] NOT NULL,
+	"monthly_weekends" jsonb,
+	"handover_time" text NOT NULL,
+	"weekday_handover_times" jsonb NOT NULL,
+	"effective_from" date,
+	"first_pattern_child_ids" uuid[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "families" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid GENERATED ALWAYS AS (id) STORED NOT NULL,
+	"audience" text[] NOT NULL,
+	"name" text NOT NULL,
+	"currency" text NOT NULL,
+	"timezone" text NOT NULL,
+	"parent_ids" uuid[] NOT NULL,
+	"has_second_parent_joined" boolean DEFAULT false NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"sync_epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "families_familyId_unique" UNIQUE("family_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"code" text PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_by" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "parents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"account_id" uuid,
+	"status" text NOT NULL,
+	"display_name" text NOT NULL,
+	"name_for_children" text NOT NULL,
+	"color" text NOT NULL,
+	"timezone" text NOT NULL,
+	"push_enabled" boolean DEFAULT true NOT NULL,
+	"email_enabled" boolean DEFAULT true NOT NULL,
+	"muted_topics" text[] DEFAULT '{}' NOT NULL,
+	"joined_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_tickets" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "socket_tickets_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "activity" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"record_type" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"previous" jsonb,
+	"current" jsonb,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "changes" (
+	"family_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"record_type" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	CONSTRAINT "changes_family_id_revision_record_type_record_id_pk" PRIMARY KEY("family_id","revision","record_type","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"family_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"key" uuid NOT NULL,
+	"response" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_family_id_actor_id_key_pk" PRIMARY KEY("family_id","actor_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "email_tokens" ADD CONSTRAINT "email_tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "children" ADD CONSTRAINT "children_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holiday_rules" ADD CONSTRAINT "holiday_rules_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overrides" ADD CONSTRAINT "overrides_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patterns" ADD CONSTRAINT "patterns_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parents" ADD CONSTRAINT "parents_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parents" ADD CONSTRAINT "parents_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "socket_tickets" ADD CONSTRAINT "socket_tickets_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "changes" ADD CONSTRAINT "changes_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "sessions_child_id_index" ON "sessions" USING btree ("child_id");--> statement-breakpoint
+CREATE INDEX "children_family_id_index" ON "children" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "holiday_rules_family_id_index" ON "holiday_rules" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "overrides_family_id_index" ON "overrides" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "patterns_family_id_index" ON "patterns" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "invites_family_id_index" ON "invites" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "parents_family_id_index" ON "parents" USING btree ("family_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "parents_account_id_index" ON "parents" USING btree ("account_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "activity_family_id_id_index" ON "activity" USING btree ("family_id","id");--> statement-breakpoint
+CREATE INDEX "activity_record_id_index" ON "activity" USING btree ("record_id");

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import type { IncomingMessage, Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { WebSocketServer, type WebSocket } from 'ws';
+import type { AppContext } from '../context.js';
+import type { Route } from '../http/route.js';
+import type { Reader } from '../sync/audience.js';
+import { handleCommandFrame } from './commands.js';
+import { ConnectionRegistry } from './connections.js';
+import { publishNotice, subscribeToNotices } from './notices.js';
+import { redeemSocketTicket } from './tickets.js';
+
+const HEARTBEAT_INTERVAL_MS = 25_000;
+const MAX_FRAME_BYTES = 32 * 1024;
+
+export async function startSocketServer(
+  context: AppContext,
+  httpServer: Server,
+  routes: Route[],
+): Promise<{ stop(): Promise<void> }> {
+  const socketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
+  const registry = new ConnectionRegistry(context);
+  const unsubscribe = await subscribeToNotices(context, {
+    onNotice: (notice) => registry.handleNotice(notice),
+    onReconnect: () => registry.checkAll(),
+  });
+  const heartbeatTimer = setInterval(() => registry.checkAll(), HEARTBEAT_INTERVAL_MS);
+
+  function acceptSocket(socket: WebSocket, sessionId: string, reader: Reader): void {
+    const connection = { id: randomUUID(), socket, sessionId, reader, isAwaitingPong: false };
+    registry.add(connection);
+    // Chaining keeps one socket's commands in order.
+    let lastCommand = Promise.resolve();
+    socket.on('message', (data) => {
+      lastCommand = lastCommand.then(() => handleCommandFrame(context, routes, connection, data.toString()));
+    });
+    socket.on('error', (error) => context.logger.debug({ reason: error.message }, 'socket closed'));
+    void publishNotice(context, {
+      kind: 'connected',
+      familyId: reader.familyId,
+      sessionId,
+      connectionId: connection.id,
+    });
+  }
+
+  async function handleUpgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
+    const url = new URL(request.url ?? '', context.config.PUBLIC_URL);
+    const session =
+      url.pathname === '/ws'
+        ? await redeemSocketTicket(context, url.searchParams.get('token') ?? '')
+        : undefined;
+    const reader = session?.reader;
+    if (reader)
+      socketServer.handleUpgrade(request, stream, head, (socket) => acceptSocket(socket, session.id, reader));
+    else stream.end('HTTP/1.1 401 Unauthorized\r\nConnection: close\r\n\r\n');
+  }
+
+  httpServer.on('upgrade', (request, stream, head) => {
+    stream.on('error', () => stream.destroy());
+    handleUpgrade(request, stream, head).catch(() => stream.destroy());
+  });
+
+  return {
+    async stop() {
+      clearInterval(heartbeatTimer);
+      socketServer.close();
+      for (const socket of socketServer.clients) socket.terminate();
+      await unsubscribe();
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { eq, sql } from 'drizzle-orm';
+import type { AppContext } from '../context.js';
+import type { Database } from '../db/client.js';
+import { families, type FamilyRow } from '../features/families/tables.js';
+import { parents, type ParentRow } from '../features/parents/tables.js';
+import { createAccessRevokedError } from '../http/access.js';
+import { publishNotice } from '../realtime/notices.js';
+import { saveChanges, type Change } from './saveChanges.js';
+
+/** The context inside one family's write transaction: `db` is that transaction. */
+export interface FamilyWrite extends AppContext {
+  /** Read, like `parents`, after the family row was locked. */
+  family: FamilyRow;
+  parents: ParentRow[];
+  actorId: string | null;
+  now: string;
+  /** When the user made the edit, clamped to `now`. It becomes `updatedAt`. */
+  editedAt: string;
+  changes: Change[];
+}
+
+interface WriteOptions {
+  familyId: string;
+  /** The parent or child who writes; null for the server itself. */
+  actorId: string | null;
+  editedAt?: string;
+}
+
+/** Incrementing the revision locks the family row, so a family's writes commit in revision order. */
+async function beginWrite(context: AppContext, db: Database, options: WriteOptions): Promise<FamilyWrite> {
+  const [family] = await db
+    .update(families)
+    .set({ revision: sql`${families.revision} + 1` })
+    .where(eq(families.id, options.familyId))
+    .returning();
+  if (!family) throw createAccessRevokedError();
+
+  const now = context.clock.now().toISOString();
+  return {
+    ...context,
+    db,
+    family,
+    parents: await db.select().from(parents).where(eq(parents.familyId, family.id)),
+    actorId: options.actorId,
+    now,
+    editedAt: options.editedAt && options.editedAt < now ? options.editedAt : now,
+    changes: [],
+  };
+}
+
+/** Every change to a synced record runs through here: one transaction, then one notice to the sockets. */
+export async function runFamilyWrite<TResult>(
+  context: AppContext,
+  options: WriteOptions,
+  apply: (write: FamilyWrite) => Promise<TResult>,
+): Promise<TResult> {
+  const { write, result } = await context.db.transaction(async (transaction) => {
+    const write = await beginWrite(context, transaction, options);
+    const result = await apply(write);
+    await saveChanges(write);
+    return { write, result };
+  });
+
+  const events = write.changes.map(({ type, action, audience }) => ({
+    type: type.getSocketEvent?.(action) ?? 'sync.changed',
+    audience,
+  }));
+  if (events.length > 0) {
+    await publishNotice(context, {
+      kind: 'changed',
+      familyId: options.familyId,
+      revision: write.family.revision,
+      events,
+    });
+  }
+  return result;
+}
