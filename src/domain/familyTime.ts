@@ -1,0 +1,46 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import type { CalendarDate } from './calendarDate';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** HH:mm */
+export type ClockTime = string;
+
+export interface WallTime {
+  date: CalendarDate;
+  time: ClockTime;
+}
+
+export interface Zone {
+  name: string;
+  /** The offset from the last sync. It stands in where the device rejects `name`, as iOS does for Asia/Kolkata. */
+  fallbackOffsetMinutes: number;
+}
+
+function getOffsetMs(zone: Zone, epochMs: number): number {
+  const offsetMinutes = tzOffset(zone.name, new Date(epochMs));
+  return (Number.isNaN(offsetMinutes) ? zone.fallbackOffsetMinutes : offsetMinutes) * MINUTE_MS;
+}
+
+export function formatClockTime(hours: number, minutes: number): ClockTime {
+  return `${String(hours).padStart(2, '0')}:${String(minutes).padStart(2, '0')}`;
+}
+
+/** `instant` is an ISO 8601 string or epoch milliseconds. */
+export function toWallTime(instant: string | number, zone: Zone): WallTime {
+  const epochMs = new Date(instant).getTime();
+  const text = new Date(epochMs + getOffsetMs(zone, epochMs)).toISOString();
+  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+}
+
+/** Returns an ISO 8601 instant. A repeated time is its first occurrence; a skipped time moves forward by the gap. */
+export function toInstant({ date, time }: WallTime, zone: Zone): string {
+  const wallMs = Date.parse(`${date}T${time}:00Z`);
+  const [offsetBefore, offsetAfter] = [
+    getOffsetMs(zone, wallMs - DAY_MS),
+    getOffsetMs(zone, wallMs + DAY_MS),
+  ];
+  const isValidOffset = (offsetMs: number): boolean => getOffsetMs(zone, wallMs - offsetMs) === offsetMs;
+  return new Date(wallMs - ([offsetBefore, offsetAfter].find(isValidOffset) ?? offsetBefore)).toISOString();
+}
