@@ -1,0 +1,56 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { ApiClient } from '../../server/dev/apiClient';
+
+const repositoryRoot = path.resolve(__dirname, '../..');
+
+/** The real server in its own process, with its own database, a clock that tests can move, and the exported preview. */
+export class TestServer {
+  private readonly control: ApiClient;
+
+  private constructor(
+    readonly url: string,
+    readonly databaseUrl: string,
+    readonly stop: () => Promise<unknown>,
+  ) {
+    this.control = new ApiClient(url);
+  }
+
+  static async start() {
+    const child = fork('dev/e2eMain.ts', [path.join(repositoryRoot, 'dev/dist')], {
+      cwd: path.join(repositoryRoot, 'server'),
+      execArgv: ['--import', 'tsx'],
+    });
+    const exit = once(child, 'exit');
+    const [{ url, databaseUrl }] = await Promise.race([
+      once(child, 'message'),
+      exit.then(() => Promise.reject(new Error('The server exited during start-up'))),
+    ]);
+    return new TestServer(url, databaseUrl, () => {
+      child.disconnect();
+      return exit;
+    });
+  }
+
+  async getNow() {
+    return new Date((await this.control.call('GET', '/dev/clock')).now);
+  }
+
+  /** The app reads the new time at its next pull. */
+  async advanceClock(durationMs: number) {
+    await this.control.call('POST', '/dev/clock', { durationMs });
+  }
+
+  async setClock(instant: string) {
+    await this.advanceClock(Date.parse(instant) - (await this.getNow()).getTime());
+  }
+
+  async listMails(to: string) {
+    return (await this.control.call('GET', '/dev/mails')).filter((mail) => mail.to === to);
+  }
+
+  async listPushes(parentId: string) {
+    return (await this.control.call('GET', '/dev/pushes')).filter((push) => push.parentId === parentId);
+  }
+}

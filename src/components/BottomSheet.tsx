@@ -1,0 +1,78 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { createThemedStyles, radii, spacing } from '../theme';
+import { SheetHeader } from './SheetHeader';
+
+const SLIDE_DISTANCE = 48;
+
+export interface BottomSheetProps {
+  isVisible: boolean;
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  /** Set it when `children` is a virtualized list, which scrolls by itself. */
+  hasOwnScrolling?: boolean;
+  children: ReactNode;
+}
+
+function OpenSheet({ title, subtitle, onClose, hasOwnScrolling, children }: BottomSheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
+  useEffect(
+    () => Animated.timing(translateY, { toValue: 0, duration: 160, useNativeDriver: true }).start(),
+    [translateY],
+  );
+
+  // A modal is a separate native window on Android, so it needs its own gesture root.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Animated.View
+            style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+          >
+            <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+            {hasOwnScrolling ? (
+              children
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/** A short task over the current screen. `children` mounts anew each time it opens. */
+export function BottomSheet(props: BottomSheetProps): ReactElement | null {
+  return props.isVisible ? <OpenSheet {...props} /> : null;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.background,
+  },
+  content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+}));

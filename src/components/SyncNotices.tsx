@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { getErrorText } from '../domain/wording/errorText';
+import { useFamilyScope, useSyncState } from '../hooks/useFamily';
+import type { Mutation } from '../sync/mutation';
+import { createThemedStyles, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Notice } from './Notice';
+
+const DISCARD_AFTER_ERROR_COUNT = 3;
+
+function RefusalNotice({ refusal }: { refusal: Mutation }): ReactElement {
+  const styles = useStyles();
+  const { mutations } = useFamilyScope().engine;
+  return (
+    <View style={styles.notice}>
+      <Notice text={`${refusal.description} couldn't be saved. ${getErrorText(refusal.refusalCode ?? '')}`}>
+        {refusal.typedText ? (
+          <ScrollView style={styles.typedText}>
+            <AppText variant="subhead" selectable>
+              {refusal.typedText}
+            </AppText>
+          </ScrollView>
+        ) : null}
+        <Button
+          title="Dismiss"
+          variant="card"
+          isCompact
+          onPress={() => void mutations.dismissRefusal(refusal.id)}
+        />
+      </Notice>
+    </View>
+  );
+}
+
+function StuckNotice({ mutation }: { mutation: Mutation }): ReactElement {
+  const styles = useStyles();
+  const { mutations } = useFamilyScope().engine;
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <View style={styles.notice}>
+      <Notice
+        tone="warning"
+        text={`${mutation.description} isn't getting through, and later changes are waiting behind it. We'll keep trying.`}
+      >
+        <Button title="Discard it" variant="card" isCompact onPress={() => setIsConfirming(true)} />
+      </Notice>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Discard this change?"
+        message="It won't be saved, and your other changes can then sync."
+        confirmTitle="Discard"
+        onConfirm={() => mutations.discard(mutation.id)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </View>
+  );
+}
+
+/** The offline banner, the oldest refused edit, and an edit that the server keeps failing on. */
+export function SyncNotices(): ReactElement {
+  const styles = useStyles();
+  const isOnline = useSyncState((state) => state.isOnline);
+  const refusal = useSyncState((state) => state.refusals[0]);
+  const stuckMutation = useSyncState((state) =>
+    state.queue.find(
+      ({ revision, serverErrorCount = 0 }) =>
+        revision === undefined && serverErrorCount >= DISCARD_AFTER_ERROR_COUNT,
+    ),
+  );
+  return (
+    <>
+      {!isOnline && (
+        <Row aria-live="polite" gap="sm" style={styles.banner}>
+          <Icon name="cloud-offline-outline" size={14} color="warning" />
+          <AppText variant="captionStrong" color="warning" maxFontSizeMultiplier={1.5}>
+            Offline. Showing what’s saved on this phone.
+          </AppText>
+        </Row>
+      )}
+      {refusal ? (
+        <RefusalNotice refusal={refusal} />
+      ) : (
+        stuckMutation && <StuckNotice mutation={stuckMutation} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.tones.warning.surface,
+  },
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  typedText: { maxHeight: 96 },
+}));

@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { CalendarScreen } from '../screens/custody/CalendarScreen';
+import { FamilyScreen } from '../screens/family/FamilyScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { detailRoutes } from './areaRoutes';
+import { TabBar } from './TabBar';
+import type { TabName, TabParamList, TabStackParamList } from './types';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+const Stack = createNativeStackNavigator<TabStackParamList>();
+
+function createTabStack(rootName: TabName, RootScreen: ComponentType): ComponentType {
+  return function TabStack() {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name={rootName} component={RootScreen} />
+        {detailRoutes.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    );
+  };
+}
+
+const HomeStack = createTabStack('Home', HomeScreen);
+const CalendarStack = createTabStack('Calendar', CalendarScreen);
+const FamilyStack = createTabStack('Family', FamilyScreen);
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
+      <Tabs.Screen name="HomeTab" component={HomeStack} />
+      <Tabs.Screen name="CalendarTab" component={CalendarStack} />
+      <Tabs.Screen name="FamilyTab" component={FamilyStack} />
+    </Tabs.Navigator>
+  );
+}

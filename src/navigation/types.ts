@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { CustodyParams } from '../screens/custody/routes';
+import type { FamilyParams } from '../screens/family/routes';
+import type { SettingsParams } from '../screens/settings/routes';
+
+export type AuthParamList = {
+  Welcome: undefined;
+  SignUp: undefined;
+};
+
+export type OnboardingParamList = {
+  FamilySetup: undefined;
+  CreateFamily: undefined;
+  JoinFamily: undefined;
+};
+
+export type TabName = 'Home' | 'Calendar' | 'Messages' | 'Expenses' | 'Family';
+
+/** The routes that each area declares in its `routes.ts`. */
+export type AreaParamList = CustodyParams & FamilyParams & SettingsParams;
+
+export type TabStackParamList = AreaParamList & Record<TabName, undefined>;
+export type TabParamList = Record<`${TabName}Tab`, NavigatorScreenParams<TabStackParamList> | undefined>;
+export type ParentParamList = TabStackParamList &
+  TabParamList & { Tabs: NavigatorScreenParams<TabParamList> | undefined };
+
+export type ScreenProps<TName extends keyof ParentParamList> = NativeStackScreenProps<ParentParamList, TName>;
+
+type ScreenMap = { [TName in keyof AreaParamList]?: ComponentType<ScreenProps<TName>> };
+
+export interface AreaRoutes {
+  /** Pushed within the current tab. Every tab's stack has them all. */
+  details?: ScreenMap;
+  /** Presented as page sheets above the tabs. */
+  sheets?: ScreenMap;
+}

@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { App } from './App';
+import type { PlatformServices } from './services/PlatformServices';
+import { SessionController } from './store/SessionController';
+
+export function registerApp(services: PlatformServices): void {
+  const session = new SessionController(services);
+  void preventAutoHideAsync();
+  registerRootComponent(() => <App session={session} />);
+}

@@ -1,0 +1,88 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { AppText } from '../../components/AppText';
+import { House, Moon } from '../../components/House';
+import { createThemedStyles, parentColors, radii, spacing, useColors } from '../../theme';
+
+const stars = [
+  ['10%', 44],
+  ['31%', 14],
+  ['53%', 56],
+  ['67%', 10],
+  ['39%', 84],
+  ['91%', 90],
+] as const;
+
+/** The name and the mark: two lit houses under one night sky, with a path between their doors. */
+export function NightScene(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <LinearGradient colors={colors.nightSky} style={[styles.sky, { paddingTop: insets.top + spacing.xxxl }]}>
+      <View style={styles.brand}>
+        <AppText role="heading" variant="figure" color="onDark" maxFontSizeMultiplier={1.3}>
+          Twinporch
+        </AppText>
+        <AppText variant="section" color="onDarkSecondary" style={styles.tagline}>
+          Two homes. One plan.
+        </AppText>
+      </View>
+      <View aria-hidden style={styles.scene}>
+        <Svg width="100%" height={100} style={StyleSheet.absoluteFill}>
+          {stars.map(([x, y]) => (
+            <Circle key={x} cx={x} cy={y} r={1.3} fill={colors.onDarkSecondary} />
+          ))}
+        </Svg>
+        <View style={styles.moon}>
+          <Moon size={40} />
+        </View>
+        {parentColors.slice(0, 2).map((color) => (
+          <View key={color} style={styles.plot}>
+            <View style={styles.halo} />
+            <House size={128} color={color} />
+          </View>
+        ))}
+      </View>
+      <Svg
+        aria-hidden
+        width="100%"
+        height={56}
+        viewBox="0 0 390 56"
+        preserveAspectRatio="none"
+        style={styles.ground}
+      >
+        <Path d="M0 8Q195-6 390 8V56H0z" fill={colors.nightGround} />
+        <Path
+          d="M80 14Q175 54 272 16"
+          fill="none"
+          stroke={colors.onDarkHighlight}
+          strokeWidth={3.5}
+          strokeLinecap="round"
+          strokeDasharray="1.5 11"
+        />
+      </Svg>
+    </LinearGradient>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  sky: { flexGrow: 1, justifyContent: 'space-between', backgroundColor: colors.nightSky[0] },
+  brand: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xxl },
+  tagline: { fontWeight: '400' },
+  scene: { height: 190, flexDirection: 'row', alignItems: 'flex-end' },
+  moon: { position: 'absolute', top: 0, right: '13%' },
+  plot: { flex: 1, alignItems: 'center' },
+  halo: {
+    position: 'absolute',
+    bottom: -32,
+    width: 156,
+    height: 156,
+    borderRadius: radii.round,
+    backgroundColor: colors.warmGlow,
+  },
+  ground: { marginTop: -7 },
+}));

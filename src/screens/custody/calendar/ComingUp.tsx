@@ -1,0 +1,39 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { RowGroup } from '../../../components/Card';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { listNextHandovers } from '../../../domain/custody/handovers';
+import { usePeople, useSchedule } from '../../../hooks/useFamily';
+import { useNow } from '../../../hooks/useFamilyTime';
+import { useParentNavigation } from '../../../navigation/useParentNavigation';
+import { HandoverRow } from '../HandoverRow';
+import { OpenProposals } from '../proposal/OpenProposals';
+
+/** Memoized, so that changing the month does not re-render it. */
+export const ComingUp = memo(function ComingUp({ childId }: { childId: string | null }): ReactElement {
+  const navigation = useParentNavigation();
+  const people = usePeople();
+  const schedule = useSchedule();
+  const now = useNow();
+  const handovers = useMemo(
+    () => listNextHandovers(schedule, childId ? [childId] : people.childIds, now),
+    [schedule, childId, people, now],
+  );
+  return (
+    <>
+      <SectionHeader
+        title="Coming up"
+        action={{ title: 'History', onPress: () => navigation.navigate('ScheduleHistory') }}
+      />
+      {handovers.map((handover) => (
+        <RowGroup key={handover.childIds[0]}>
+          <HandoverRow
+            handover={handover}
+            hasDate
+            onPress={() => navigation.navigate('Day', { date: handover.date })}
+          />
+        </RowGroup>
+      ))}
+      <OpenProposals />
+    </>
+  );
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { MonthGrid } from '../../../components/calendar/MonthGrid';
+import { getMonthGridRange, isInRange, type DateRange } from '../../../domain/calendarDate';
+import { useCalendarDays } from '../../../hooks/useCustody';
+import { usePeople } from '../../../hooks/useFamily';
+import { useFormatter } from '../../../hooks/useFamilyTime';
+import { useParentNavigation } from '../../../navigation/useParentNavigation';
+import { Legend } from './Legend';
+
+export function MonthView({ range, childId }: { range: DateRange; childId: string | null }): ReactElement {
+  const navigation = useParentNavigation();
+  const people = usePeople();
+  const gridRange = getMonthGridRange(range.from, useFormatter().locale.firstWeekday);
+  const days = useCalendarDays(gridRange, childId ? [childId] : people.childIds);
+  return (
+    <>
+      <MonthGrid
+        month={range.from}
+        days={days}
+        onPressDate={(date) => navigation.navigate('Day', { date })}
+      />
+      <Legend days={days.filter(({ date }) => isInRange(date, range))} />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { describeDay, describeHouseholds } from '../../../components/calendar/describeDay';
+import { Column, Row } from '../../../components/Layout';
+import { ParentAvatar } from '../../../components/ParentAvatar';
+import { Touchable } from '../../../components/Touchable';
+import { getDayOfMonth, type DateRange } from '../../../domain/calendarDate';
+import type { CalendarDay } from '../../../domain/custody/calendarDays';
+import { capitalize } from '../../../domain/text';
+import { useCalendarDays } from '../../../hooks/useCustody';
+import { usePeople } from '../../../hooks/useFamily';
+import { useFormatter } from '../../../hooks/useFamilyTime';
+import { useParentNavigation } from '../../../navigation/useParentNavigation';
+import { createThemedStyles, getParentTint, radii, spacing, useColors } from '../../../theme';
+import { Legend } from './Legend';
+
+function DayRow({ day }: { day: CalendarDay }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const navigation = useParentNavigation();
+  const people = usePeople();
+  const formatter = useFormatter();
+  const { date, households, handovers, proposedNights } = day;
+  const owners = households.map(({ parentId }) => (parentId ? people.getParent(parentId) : null));
+  const isToday = date === formatter.today;
+
+  return (
+    <Touchable
+      label={describeDay(day, 0, people, formatter)}
+      onPress={() => navigation.navigate('Day', { date })}
+      style={styles.row}
+    >
+      <View style={styles.lanes}>
+        {owners.map((owner, index) => (
+          <View
+            key={index}
+            style={[styles.lane, owner && { backgroundColor: getParentTint(owner.color, colors) }]}
+          />
+        ))}
+      </View>
+      <View style={[styles.date, isToday && styles.today]}>
+        <AppText variant="captionStrong" color={isToday ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.3}>
+          {formatter.formatDate(date, 'weekdayShort')}
+        </AppText>
+        <AppText variant="section" color={isToday ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.3}>
+          {getDayOfMonth(date)}
+        </AppText>
+      </View>
+      <Column gap="none" isFlexible>
+        <AppText variant="rowTitle">{capitalize(describeHouseholds(day, people))}</AppText>
+        {[...new Set(handovers.map((handover) => formatter.formatFamilyTime(handover)))].map((time) => (
+          <AppText key={time} variant="detail">
+            Handover {time}
+          </AppText>
+        ))}
+        {proposedNights.length > 0 && (
+          <Row>
+            <Badge text="Proposed" tone="warning" />
+          </Row>
+        )}
+      </Column>
+      <Row gap="xs">
+        {owners.map((owner) => owner && <ParentAvatar key={owner.id} parent={owner} size="small" />)}
+      </Row>
+    </Touchable>
+  );
+}
+
+export function WeekView({ range, childId }: { range: DateRange; childId: string | null }): ReactElement {
+  const people = usePeople();
+  const days = useCalendarDays(range, childId ? [childId] : people.childIds);
+  return (
+    <Column gap="xs">
+      {days.map((day) => (
+        <DayRow key={day.date} day={day} />
+      ))}
+      <Legend days={days} />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+  lanes: { position: 'absolute', inset: 0 },
+  lane: { flex: 1 },
+  date: { minWidth: 44, paddingVertical: 2, borderRadius: radii.control, alignItems: 'center' },
+  today: { backgroundColor: colors.primary },
+}));

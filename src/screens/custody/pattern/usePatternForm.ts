@@ -1,0 +1,83 @@
+import { useMemo, useState } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { addDays, getWeekStart } from '../../../domain/calendarDate';
+import { DEFAULT_HANDOVER_TIME } from '../../../domain/custody/handovers';
+import {
+  buildPatternDefinition,
+  rotationLetters,
+  type PatternChoices,
+} from '../../../domain/custody/patternPresets';
+import type { ProposalContent } from '../../../domain/custody/proposals';
+import { findPattern } from '../../../domain/custody/resolveNight';
+import type { Pattern } from '../../../domain/custody/types';
+import { useFamilyScope, usePeople, useSchedule } from '../../../hooks/useFamily';
+import { useFormatter } from '../../../hooks/useFamilyTime';
+import { emptyTerms, useDraftFields, useSubmitProposal, type TermsValues } from '../proposal/proposalForm';
+
+const MONDAY = 1;
+
+export interface PatternValues
+  extends
+    PatternChoices,
+    TermsValues,
+    Pick<Pattern, 'childIds' | 'handoverTime' | 'weekdayHandoverTimes' | 'handoverLocation'> {
+  firstParentId: string;
+}
+
+export interface PatternForm {
+  form: UseFormReturn<PatternValues>;
+  values: PatternValues;
+  draft: Extract<ProposalContent, { kind: 'patterns' }>;
+  submit(): Promise<void>;
+}
+
+function useDefaultValues(): PatternValues {
+  const people = usePeople();
+  const schedule = useSchedule();
+  const { today } = useFormatter();
+  const currentPatterns = people.childIds.map((childId) => findPattern(schedule, childId, today));
+  const unscheduledIds = people.childIds.filter((_id, index) => !currentPatterns[index]);
+  const currentPattern = currentPatterns.find(Boolean);
+  const thisMonday = getWeekStart(today, MONDAY);
+  return {
+    ...emptyTerms,
+    type: 'alt_week',
+    // A first pattern covers tonight; a replacement starts next week.
+    startDate: unscheduledIds.length > 0 ? thisMonday : addDays(thisMonday, 7),
+    childIds: unscheduledIds.length > 0 ? unscheduledIds : people.childIds,
+    firstParentId: people.me.id,
+    customLetters: rotationLetters.alt_week,
+    weekendNightCount: 2,
+    weekendOrdinals: [1, 3, 5],
+    midweekWeekday: null,
+    handoverTime: currentPattern?.handoverTime ?? DEFAULT_HANDOVER_TIME,
+    weekdayHandoverTimes: currentPattern?.weekdayHandoverTimes ?? [],
+    handoverLocation: currentPattern?.handoverLocation ?? '',
+  };
+}
+
+export function usePatternForm(onSaved?: () => void): PatternForm {
+  const people = usePeople();
+  const getDraftFields = useDraftFields();
+  const [id] = useState(useFamilyScope().services.createId);
+  const form = useForm<PatternValues>({ defaultValues: useDefaultValues() });
+  const values = useWatch({ control: form.control }) as PatternValues;
+
+  const draft = useMemo((): PatternForm['draft'] => {
+    const { type, childIds, firstParentId, handoverTime, weekdayHandoverTimes, handoverLocation } = values;
+    const pattern: Pattern = {
+      ...getDraftFields(id, id, values),
+      ...buildPatternDefinition(values, firstParentId, people.getOtherParent(firstParentId).id),
+      type,
+      childIds,
+      handoverTime,
+      weekdayHandoverTimes,
+      handoverLocation: handoverLocation.trim(),
+      effectiveFrom: null,
+      firstPatternChildIds: [],
+    };
+    return { kind: 'patterns', records: [pattern] };
+  }, [values, people, id, getDraftFields]);
+
+  return { form, values, draft, submit: useSubmitProposal(form, draft, onSaved) };
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { RowGroup } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { ParentAvatar } from '../../components/ParentAvatar';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionHeader } from '../../components/SectionHeader';
+import { formatCount } from '../../domain/text';
+import { useFamily, usePeople } from '../../hooks/useFamily';
+import { useParentNavigation } from '../../navigation/useParentNavigation';
+import { MAX_CHILD_COUNT } from './ChildFields';
+import { DeletedChildren } from './DeletedChildren';
+import { InviteRow } from './InviteRow';
+import { NoChildrenState } from './NoChildrenState';
+
+export function FamilyScreen(): ReactElement {
+  const navigation = useParentNavigation();
+  const family = useFamily();
+  const { children, parents, hasCoParent } = usePeople();
+  const addAction = { title: 'Add a child', onPress: () => navigation.navigate('ChildEditor') };
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={family.name}
+          subtitle={`Two homes · ${formatCount(children.length, 'child', 'children')}`}
+          hasGlow
+        />
+      }
+    >
+      <SectionHeader
+        title="Children"
+        action={children.length > 0 && children.length < MAX_CHILD_COUNT ? addAction : undefined}
+      />
+      {children.length === 0 ? (
+        <NoChildrenState />
+      ) : (
+        <RowGroup>
+          {children.map(({ id, name, avatar, birthYear }) => (
+            <ListRow
+              key={id}
+              recordId={id}
+              leading={<IconTile emoji={avatar} tone="warning" />}
+              title={name}
+              detail={`Born ${birthYear}`}
+              onPress={() => navigation.navigate('ChildEditor', { childId: id })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <DeletedChildren />
+      <SectionHeader title="Parents" />
+      <RowGroup>
+        {parents
+          .filter(({ status }) => status === 'active')
+          .map((parent) => (
+            <ListRow
+              key={parent.id}
+              leading={<ParentAvatar parent={parent} />}
+              title={parent.isMe ? `${parent.displayName} (you)` : parent.displayName}
+              detail={`“${parent.nameForChildren}’s house” to the children`}
+            />
+          ))}
+        {!hasCoParent && <InviteRow />}
+      </RowGroup>
+    </Screen>
+  );
+}

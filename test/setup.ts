@@ -1,0 +1,16 @@
+import 'react-native-gesture-handler/jestSetup';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- a jest.mock factory cannot use imports */
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-vector-icons/ionicons', () => ({ Ionicons: () => null }));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+jest.mock('expo-linking', () => ({ useLinkingURL: () => null }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  randomUUID: () => require('node:crypto').randomUUID(),
+  digestStringAsync: async (algorithm, text) =>
+    require('node:crypto').createHash(algorithm).update(text).digest('hex'),
+}));
