@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { PlatformServices } from '../src/services/PlatformServices';
 import { britishLocale } from './factories';
 import { MemoryStorage } from './MemoryStorage';
+import { createTestNotificationService } from './services/createTestNotificationService';
+import { createTestPhotoService } from './services/createTestPhotoService';
+import { createTestSpeechService } from './services/createTestSpeechService';
 
 export function createTestServices(): PlatformServices {
   const secrets = new Map<string, string>();
@@ -20,6 +23,9 @@ export function createTestServices(): PlatformServices {
     getLocale: () => britishLocale,
     shareText: jest.fn(async () => undefined),
     openSystemSettings: jest.fn(async () => undefined),
+    notifications: createTestNotificationService(),
+    photos: createTestPhotoService(),
+    speech: createTestSpeechService(),
     TimeInput: ({ children }) => children,
   };
 }

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PlatformServices } from '../../src/services/PlatformServices';
 import { BrowserTimeInput } from './BrowserTimeInput';
+import { createBrowserNotificationService } from './createBrowserNotificationService';
+import { createBrowserPhotoService } from './createBrowserPhotoService';
+import { createBrowserSpeechService } from './createBrowserSpeechService';
 import { getBrowserLocale } from './getBrowserLocale';
 
 function subscribeToNetwork(listener: (isConnected: boolean) => void): () => void {
@@ -28,6 +31,9 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     getLocale: getBrowserLocale,
     shareText: (text) => navigator.clipboard.writeText(text),
     openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+    notifications: createBrowserNotificationService(),
+    photos: createBrowserPhotoService(),
+    speech: createBrowserSpeechService(),
     TimeInput: BrowserTimeInput,
   };
 }

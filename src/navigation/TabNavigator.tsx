@@ -2,8 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { CalendarScreen } from '../screens/custody/CalendarScreen';
+import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { detailRoutes } from './areaRoutes';
 import { TabBar } from './TabBar';
 import type { TabName, TabParamList, TabStackParamList } from './types';
@@ -26,6 +28,8 @@ function createTabStack(rootName: TabName, RootScreen: ComponentType): Component
 
 const HomeStack = createTabStack('Home', HomeScreen);
 const CalendarStack = createTabStack('Calendar', CalendarScreen);
+const MessagesStack = createTabStack('Messages', MessagesScreen);
+const ExpensesStack = createTabStack('Expenses', ExpensesScreen);
 const FamilyStack = createTabStack('Family', FamilyScreen);
 
 export function TabNavigator(): ReactElement {
@@ -36,6 +40,8 @@ export function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="HomeTab" component={HomeStack} />
       <Tabs.Screen name="CalendarTab" component={CalendarStack} />
+      <Tabs.Screen name="MessagesTab" component={MessagesStack} />
+      <Tabs.Screen name="ExpensesTab" component={ExpensesStack} />
       <Tabs.Screen name="FamilyTab" component={FamilyStack} />
     </Tabs.Navigator>
   );

@@ -1,5 +1,8 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { DeviceLocale } from '../domain/formatter';
+import type { NotificationService } from './notifications/NotificationService';
+import type { PhotoService } from './photos/PhotoService';
+import type { SpeechService } from './speech/SpeechService';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -37,5 +40,8 @@ export interface PlatformServices {
   getLocale(): DeviceLocale;
   shareText(text: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  notifications: NotificationService;
+  photos: PhotoService;
+  speech: SpeechService;
   TimeInput: ComponentType<TimeInputProps>;
 }

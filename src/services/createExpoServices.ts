@@ -10,7 +10,10 @@ import * as SecureStore from 'expo-secure-store';
 import { Linking, Share } from 'react-native';
 import type { DeviceLocale } from '../domain/formatter';
 import { NativeTimeInput } from './NativeTimeInput';
+import { createExpoNotificationService } from './notifications/createExpoNotificationService';
+import { createExpoPhotoService } from './photos/createExpoPhotoService';
 import type { PlatformServices } from './PlatformServices';
+import { createExpoSpeechService } from './speech/createExpoSpeechService';
 
 // Background sync reads the token while the phone is locked.
 const keychainOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -53,6 +56,9 @@ export function createExpoServices(apiUrl: string): PlatformServices {
     getLocale,
     shareText: async (message) => void (await Share.share({ message })),
     openSystemSettings: () => Linking.openSettings(),
+    notifications: createExpoNotificationService(),
+    photos: createExpoPhotoService(),
+    speech: createExpoSpeechService(),
     TimeInput: NativeTimeInput,
   };
 }

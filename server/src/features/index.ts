@@ -2,13 +2,22 @@ import { createSocketTicketRoute } from '../realtime/tickets.js';
 import { defineSyncRoute } from '../sync/syncRoute.js';
 import { accountsFeature } from './accounts/index.js';
 import { activityFeature } from './activity/index.js';
+import { childDevicesFeature } from './childDevices/index.js';
 import { childrenFeature } from './children/index.js';
 import { custodyFeature } from './custody/index.js';
+import { eventsFeature } from './events/index.js';
+import { expensesFeature } from './expenses/index.js';
 import { familiesFeature } from './families/index.js';
 import type { Feature } from './feature.js';
 import { invitesFeature } from './invites/index.js';
+import { messagesFeature } from './messages/index.js';
+import { moodsFeature } from './moods/index.js';
 import { notificationsFeature } from './notifications/index.js';
+import { packingFeature } from './packing/index.js';
 import { parentsFeature } from './parents/index.js';
+import { photosFeature } from './photos/index.js';
+import { remindersFeature } from './reminders/index.js';
+import { routinesFeature } from './routines/index.js';
 
 const features: Feature[] = [
   accountsFeature,
@@ -17,6 +26,15 @@ const features: Feature[] = [
   invitesFeature,
   childrenFeature,
   custodyFeature,
+  eventsFeature,
+  remindersFeature,
+  messagesFeature,
+  expensesFeature,
+  photosFeature,
+  packingFeature,
+  routinesFeature,
+  moodsFeature,
+  childDevicesFeature,
   activityFeature,
   notificationsFeature,
 ];

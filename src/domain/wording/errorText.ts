@@ -1,5 +1,10 @@
 import { accountErrorTexts } from './accountErrorTexts';
+import { childErrorTexts } from './childErrorTexts';
 import { custodyErrorTexts } from './custodyErrorTexts';
+import { eventErrorTexts } from './eventErrorTexts';
+import { expenseErrorTexts } from './expenseErrorTexts';
+import { messageErrorTexts } from './messageErrorTexts';
+import { photoErrorTexts } from './photoErrorTexts';
 
 const errorTexts: Record<string, string> = {
   unreachable: "Can't connect, try again",
@@ -20,6 +25,11 @@ const errorTexts: Record<string, string> = {
   end_before_start: "The end can't be before the start.",
   ...accountErrorTexts,
   ...custodyErrorTexts,
+  ...childErrorTexts,
+  ...photoErrorTexts,
+  ...expenseErrorTexts,
+  ...messageErrorTexts,
+  ...eventErrorTexts,
 };
 
 /** The user's wording for an error code of the server or of a form. */

@@ -6,9 +6,16 @@ import { ParentAvatar } from '../../components/ParentAvatar';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
+import { TileGrid } from '../../components/Tile';
 import { formatCount } from '../../domain/text';
 import { useFamily, usePeople } from '../../hooks/useFamily';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
+import { DevicesHubTile } from '../child/DevicesHubTile';
+import { MoodsHubTile } from '../moods/MoodsHubTile';
+import { PackingHubTile } from '../packing/PackingHubTile';
+import { PhotosHubTile } from '../photos/PhotosHubTile';
+import { RemindersHubTile } from '../reminders/RemindersHubTile';
+import { RoutinesHubTile } from '../routines/RoutinesHubTile';
 import { MAX_CHILD_COUNT } from './ChildFields';
 import { DeletedChildren } from './DeletedChildren';
 import { InviteRow } from './InviteRow';
@@ -51,6 +58,14 @@ export function FamilyScreen(): ReactElement {
         </RowGroup>
       )}
       <DeletedChildren />
+      <TileGrid>
+        <PackingHubTile />
+        <RoutinesHubTile />
+        <PhotosHubTile />
+        <MoodsHubTile />
+        <RemindersHubTile />
+        <DevicesHubTile />
+      </TileGrid>
       <SectionHeader title="Parents" />
       <RowGroup>
         {parents

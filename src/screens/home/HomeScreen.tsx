@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
 import { RowGroup } from '../../components/Card';
 import { Screen } from '../../components/Screen';
+import { TileGrid } from '../../components/Tile';
 import { usePeople } from '../../hooks/useFamily';
 import { NoScheduleCard } from '../custody/NoScheduleCard';
 import { OpenProposals } from '../custody/proposal/OpenProposals';
+import { TodayEvents } from '../events/TodayEvents';
+import { BalanceTile } from '../expenses/BalanceTile';
 import { DeletedChildren } from '../family/DeletedChildren';
 import { InviteRow } from '../family/InviteRow';
+import { UnreadTile } from '../messages/UnreadTile';
+import { TodayMoodsTile } from '../moods/TodayMoodsTile';
+import { NextPackingTile } from '../packing/NextPackingTile';
+import { DueReminders } from '../reminders/DueReminders';
+import { TodayRoutines } from '../routines/TodayRoutines';
 import { HomeHeader } from './HomeHeader';
 
 export function HomeScreen(): ReactElement {
@@ -20,6 +28,15 @@ export function HomeScreen(): ReactElement {
           <InviteRow />
         </RowGroup>
       )}
+      <TileGrid>
+        <UnreadTile />
+        <BalanceTile />
+        <TodayMoodsTile />
+        <NextPackingTile />
+      </TileGrid>
+      <TodayEvents />
+      <DueReminders />
+      <TodayRoutines />
     </Screen>
   );
 }

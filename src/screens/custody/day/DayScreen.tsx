@@ -11,6 +11,9 @@ import { useCalendarDays } from '../../../hooks/useCustody';
 import { usePeople } from '../../../hooks/useFamily';
 import { useFormatter, useNow } from '../../../hooks/useFamilyTime';
 import type { ScreenProps } from '../../../navigation/types';
+import { DayEvents } from '../../events/DayEvents';
+import { DayPacking } from '../../packing/DayPacking';
+import { DayReminders } from '../../reminders/DayReminders';
 import { HandoverRow } from '../HandoverRow';
 import { ProposalCard } from '../proposal/ProposalCard';
 import { HouseholdCard } from './HouseholdCard';
@@ -70,6 +73,9 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
           onPress={() => navigation.navigate('Override', { date })}
         />
       )}
+      <DayPacking date={date} />
+      <DayEvents date={date} />
+      <DayReminders date={date} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { RecordOf, RecordTypeName } from '../api/types';
+import type { RecordOf, RecordTypeName } from '../../api/types';
 
 /**
  * For each record type that grows without bound, selects the records that the cache keeps across restarts.
@@ -7,5 +7,3 @@ import type { RecordOf, RecordTypeName } from '../api/types';
 export type RetentionRules = {
   [TType in RecordTypeName]?: (records: RecordOf<TType>[], nowMs: number) => RecordOf<TType>[];
 };
-
-export const retentionRules: RetentionRules = {};

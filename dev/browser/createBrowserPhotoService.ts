@@ -1,0 +1,5 @@
+import type { PhotoService } from '../../src/services/photos/PhotoService';
+
+export function createBrowserPhotoService(): PhotoService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SpeechService } from '../../src/services/speech/SpeechService';
+
+export function createBrowserSpeechService(): SpeechService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function RoutinesHubTile(): ReactElement | null {
+  return null;
+}

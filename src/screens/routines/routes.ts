@@ -1,0 +1,5 @@
+import type { AreaRoutes } from '../../navigation/types';
+
+export type RoutineParams = Record<never, undefined>;
+
+export const routineRoutes: AreaRoutes = {};

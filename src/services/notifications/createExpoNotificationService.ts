@@ -1,0 +1,5 @@
+import type { NotificationService } from './NotificationService';
+
+export function createExpoNotificationService(): NotificationService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SpeechService } from './SpeechService';
+
+export function createExpoSpeechService(): SpeechService {
+  return {};
+}

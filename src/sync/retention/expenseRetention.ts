@@ -1,0 +1,3 @@
+import type { RetentionRules } from './types';
+
+export const expenseRetention: RetentionRules = {};
