@@ -117,6 +117,35 @@ CREATE TABLE "patterns" (
 	"first_pattern_child_ids" uuid[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "event_conflicts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"event_id" uuid NOT NULL,
+	"parent_id" uuid NOT NULL,
+	"lost_text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone,
+	"all_day" boolean NOT NULL,
+	"location" text NOT NULL,
+	"child_ids" uuid[] NOT NULL,
+	"reminder_offsets" integer[] NOT NULL,
+	"series_id" uuid,
+	"created_by" uuid NOT NULL,
+	"updated_by" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "families" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"family_id" uuid GENERATED ALWAYS AS (id) STORED NOT NULL,
@@ -142,6 +171,35 @@ CREATE TABLE "invites" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"attachment" jsonb,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"read_by" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"parent_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"value" text NOT NULL,
+	CONSTRAINT "device_tokens_value_unique" UNIQUE("value")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_states" (
+	"parent_id" uuid PRIMARY KEY NOT NULL,
+	"proposals_seen_until" timestamp (3) with time zone,
+	"emailed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "parents" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"family_id" uuid NOT NULL,
@@ -158,6 +216,19 @@ CREATE TABLE "parents" (
 	"email_enabled" boolean DEFAULT true NOT NULL,
 	"muted_topics" text[] DEFAULT '{}' NOT NULL,
 	"joined_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"shared" boolean NOT NULL,
+	"text" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"done" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -211,9 +282,16 @@ ALTER TABLE "children" ADD CONSTRAINT "children_family_id_families_id_fk" FOREIG
 ALTER TABLE "holiday_rules" ADD CONSTRAINT "holiday_rules_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "overrides" ADD CONSTRAINT "overrides_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "patterns" ADD CONSTRAINT "patterns_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_conflicts" ADD CONSTRAINT "event_conflicts_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_states" ADD CONSTRAINT "notification_states_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parents" ADD CONSTRAINT "parents_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parents" ADD CONSTRAINT "parents_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "socket_tickets" ADD CONSTRAINT "socket_tickets_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -224,8 +302,13 @@ CREATE INDEX "children_family_id_index" ON "children" USING btree ("family_id");
 CREATE INDEX "holiday_rules_family_id_index" ON "holiday_rules" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "overrides_family_id_index" ON "overrides" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "patterns_family_id_index" ON "patterns" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "event_conflicts_family_id_index" ON "event_conflicts" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "events_family_id_start_index" ON "events" USING btree ("family_id","start");--> statement-breakpoint
 CREATE INDEX "invites_family_id_index" ON "invites" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "messages_family_id_sent_at_id_index" ON "messages" USING btree ("family_id","sent_at","id");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("family_id") WHERE read_by = '{}';--> statement-breakpoint
 CREATE INDEX "parents_family_id_index" ON "parents" USING btree ("family_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "parents_account_id_index" ON "parents" USING btree ("account_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "reminders_family_id_due_at_index" ON "reminders" USING btree ("family_id","due_at");--> statement-breakpoint
 CREATE INDEX "activity_family_id_id_index" ON "activity" USING btree ("family_id","id");--> statement-breakpoint
 CREATE INDEX "activity_record_id_index" ON "activity" USING btree ("record_id");
