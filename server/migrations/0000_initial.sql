@@ -146,6 +146,44 @@ CREATE TABLE "events" (
 	"updated_by" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "expenses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"payer_id" uuid NOT NULL,
+	"debtor_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"category" text NOT NULL,
+	"child_id" uuid,
+	"date" date NOT NULL,
+	"split_payer_pct" integer NOT NULL,
+	"owed_minor" bigint NOT NULL,
+	"receipt_photo_id" uuid,
+	"status" text NOT NULL,
+	"dispute_note" text,
+	"version" integer NOT NULL,
+	"settlement_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "settlements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"settled_by" uuid NOT NULL,
+	"creditor_id" uuid NOT NULL,
+	"debtor_id" uuid NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"expense_count" integer NOT NULL,
+	"not_received_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "families" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"family_id" uuid GENERATED ALWAYS AS (id) STORED NOT NULL,
@@ -218,6 +256,25 @@ CREATE TABLE "parents" (
 	"joined_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"receipt_parent_ids" uuid[],
+	"storage_key" text NOT NULL,
+	"caption" text NOT NULL,
+	"taken_at" timestamp (3) with time zone,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"byte_count" integer NOT NULL,
+	CONSTRAINT "photos_storageKey_unique" UNIQUE("storage_key")
+);
+--> statement-breakpoint
 CREATE TABLE "reminders" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"family_id" uuid NOT NULL,
@@ -284,6 +341,8 @@ ALTER TABLE "overrides" ADD CONSTRAINT "overrides_family_id_families_id_fk" FORE
 ALTER TABLE "patterns" ADD CONSTRAINT "patterns_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_conflicts" ADD CONSTRAINT "event_conflicts_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -291,6 +350,7 @@ ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_parent_id_parents_id_f
 ALTER TABLE "notification_states" ADD CONSTRAINT "notification_states_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parents" ADD CONSTRAINT "parents_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parents" ADD CONSTRAINT "parents_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "socket_tickets" ADD CONSTRAINT "socket_tickets_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -304,11 +364,15 @@ CREATE INDEX "overrides_family_id_index" ON "overrides" USING btree ("family_id"
 CREATE INDEX "patterns_family_id_index" ON "patterns" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "event_conflicts_family_id_index" ON "event_conflicts" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "events_family_id_start_index" ON "events" USING btree ("family_id","start");--> statement-breakpoint
+CREATE INDEX "expenses_family_id_date_id_index" ON "expenses" USING btree ("family_id","date","id");--> statement-breakpoint
+CREATE INDEX "expenses_receipt_photo_id_index" ON "expenses" USING btree ("receipt_photo_id");--> statement-breakpoint
+CREATE INDEX "settlements_family_id_index" ON "settlements" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "invites_family_id_index" ON "invites" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "messages_family_id_sent_at_id_index" ON "messages" USING btree ("family_id","sent_at","id");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("family_id") WHERE read_by = '{}';--> statement-breakpoint
 CREATE INDEX "parents_family_id_index" ON "parents" USING btree ("family_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "parents_account_id_index" ON "parents" USING btree ("account_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "photos_family_id_uploaded_at_id_index" ON "photos" USING btree ("family_id","uploaded_at","id");--> statement-breakpoint
 CREATE INDEX "reminders_family_id_due_at_index" ON "reminders" USING btree ("family_id","due_at");--> statement-breakpoint
 CREATE INDEX "activity_family_id_id_index" ON "activity" USING btree ("family_id","id");--> statement-breakpoint
 CREATE INDEX "activity_record_id_index" ON "activity" USING btree ("record_id");
