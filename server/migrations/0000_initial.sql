@@ -27,6 +27,21 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "child_devices" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"paired_by" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pairing_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "children" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"family_id" uuid NOT NULL,
@@ -224,6 +239,19 @@ CREATE TABLE "messages" (
 	"read_by" uuid[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "moods" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"child_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"mood" integer NOT NULL,
+	"note" text NOT NULL,
+	CONSTRAINT "moods_child_date" UNIQUE("child_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "device_tokens" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"parent_id" uuid NOT NULL,
@@ -236,6 +264,23 @@ CREATE TABLE "notification_states" (
 	"parent_id" uuid PRIMARY KEY NOT NULL,
 	"proposals_seen_until" timestamp (3) with time zone,
 	"emailed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "packing_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"child_id" uuid NOT NULL,
+	"transition_date" date NOT NULL,
+	"to_parent_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"text" text NOT NULL,
+	"must_come_back" boolean NOT NULL,
+	"packed" boolean DEFAULT false NOT NULL,
+	"packed_for_return" boolean DEFAULT false NOT NULL,
+	"ticked_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "parents" (
@@ -288,6 +333,34 @@ CREATE TABLE "reminders" (
 	"done" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "routine_cards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"child_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"emoji" text NOT NULL,
+	"time_of_day" text NOT NULL,
+	"days" integer[] NOT NULL,
+	"steps" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "routine_completions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"audience" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"child_id" uuid NOT NULL,
+	"card_id" uuid NOT NULL,
+	"step_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"done" boolean NOT NULL,
+	CONSTRAINT "routine_completions_step_date" UNIQUE("card_id","step_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -335,6 +408,11 @@ CREATE TABLE "idempotency_keys" (
 ALTER TABLE "email_tokens" ADD CONSTRAINT "email_tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "child_devices" ADD CONSTRAINT "child_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "child_devices" ADD CONSTRAINT "child_devices_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "child_devices" ADD CONSTRAINT "child_devices_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pairing_codes" ADD CONSTRAINT "pairing_codes_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pairing_codes" ADD CONSTRAINT "pairing_codes_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "children" ADD CONSTRAINT "children_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holiday_rules" ADD CONSTRAINT "holiday_rules_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "overrides" ADD CONSTRAINT "overrides_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -345,19 +423,32 @@ ALTER TABLE "expenses" ADD CONSTRAINT "expenses_family_id_families_id_fk" FOREIG
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moods" ADD CONSTRAINT "moods_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moods" ADD CONSTRAINT "moods_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_states" ADD CONSTRAINT "notification_states_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packing_items" ADD CONSTRAINT "packing_items_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packing_items" ADD CONSTRAINT "packing_items_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parents" ADD CONSTRAINT "parents_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parents" ADD CONSTRAINT "parents_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routine_cards" ADD CONSTRAINT "routine_cards_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routine_cards" ADD CONSTRAINT "routine_cards_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routine_completions" ADD CONSTRAINT "routine_completions_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routine_completions" ADD CONSTRAINT "routine_completions_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routine_completions" ADD CONSTRAINT "routine_completions_card_id_routine_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."routine_cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "socket_tickets" ADD CONSTRAINT "socket_tickets_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_child_id_index" ON "sessions" USING btree ("child_id");--> statement-breakpoint
+CREATE INDEX "child_devices_family_id_index" ON "child_devices" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "child_devices_child_id_index" ON "child_devices" USING btree ("child_id");--> statement-breakpoint
+CREATE INDEX "pairing_codes_family_id_index" ON "pairing_codes" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "pairing_codes_child_id_index" ON "pairing_codes" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "children_family_id_index" ON "children" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "holiday_rules_family_id_index" ON "holiday_rules" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "overrides_family_id_index" ON "overrides" USING btree ("family_id");--> statement-breakpoint
@@ -370,9 +461,16 @@ CREATE INDEX "settlements_family_id_index" ON "settlements" USING btree ("family
 CREATE INDEX "invites_family_id_index" ON "invites" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "messages_family_id_sent_at_id_index" ON "messages" USING btree ("family_id","sent_at","id");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("family_id") WHERE read_by = '{}';--> statement-breakpoint
+CREATE INDEX "moods_family_id_date_index" ON "moods" USING btree ("family_id","date");--> statement-breakpoint
+CREATE INDEX "packing_items_family_id_transition_date_index" ON "packing_items" USING btree ("family_id","transition_date");--> statement-breakpoint
+CREATE INDEX "packing_items_child_id_index" ON "packing_items" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "parents_family_id_index" ON "parents" USING btree ("family_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "parents_account_id_index" ON "parents" USING btree ("account_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "photos_family_id_uploaded_at_id_index" ON "photos" USING btree ("family_id","uploaded_at","id");--> statement-breakpoint
 CREATE INDEX "reminders_family_id_due_at_index" ON "reminders" USING btree ("family_id","due_at");--> statement-breakpoint
+CREATE INDEX "routine_cards_family_id_index" ON "routine_cards" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "routine_cards_child_id_index" ON "routine_cards" USING btree ("child_id");--> statement-breakpoint
+CREATE INDEX "routine_completions_family_id_date_index" ON "routine_completions" USING btree ("family_id","date");--> statement-breakpoint
+CREATE INDEX "routine_completions_child_id_index" ON "routine_completions" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "activity_family_id_id_index" ON "activity" USING btree ("family_id","id");--> statement-breakpoint
 CREATE INDEX "activity_record_id_index" ON "activity" USING btree ("record_id");

@@ -1,5 +1,10 @@
 import type { SpeechService } from '../../src/services/speech/SpeechService';
 
+/** Speaks until it is stopped. */
 export function createTestSpeechService(): SpeechService {
-  return {};
+  let finish: () => void;
+  return {
+    speak: jest.fn(() => new Promise<void>((resolve) => (finish = resolve))),
+    stop: jest.fn(() => finish?.()),
+  };
 }

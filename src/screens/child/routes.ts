@@ -1,5 +1,6 @@
 import type { AreaRoutes } from '../../navigation/types';
+import { ParentPinScreen } from './mode/ParentPinScreen';
 
-export type ChildParams = Record<never, undefined>;
+export type ChildParams = { ParentPin: undefined };
 
-export const childRoutes: AreaRoutes = {};
+export const childRoutes: AreaRoutes = { sheets: { ParentPin: ParentPinScreen } };

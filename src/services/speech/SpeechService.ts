@@ -1,1 +1,5 @@
-export type SpeechService = object;
+export interface SpeechService {
+  /** Interrupts whatever is being spoken. Resolves when `text` ends, is stopped or fails. */
+  speak(text: string): Promise<void>;
+  stop(): void;
+}

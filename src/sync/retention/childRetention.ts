@@ -1,3 +1,20 @@
 import type { RetentionRules } from './types';
 
-export const childRetention: RetentionRules = {};
+const DAY_MS = 86_400_000;
+
+function keepRecentDates<TRecord>(
+  getDate: (record: TRecord) => string,
+  dayCount: number,
+): (records: TRecord[], nowMs: number) => TRecord[] {
+  return (records, nowMs) => {
+    const firstDate = new Date(nowMs - dayCount * DAY_MS).toISOString().slice(0, 10);
+    return records.filter((record) => getDate(record) >= firstDate);
+  };
+}
+
+/** The same windows as the server's snapshot. */
+export const childRetention: RetentionRules = {
+  packingItems: keepRecentDates(({ transitionDate }) => transitionDate, 100),
+  routineCompletions: keepRecentDates(({ date }) => date, 2),
+  moods: keepRecentDates(({ date }) => date, 32),
+};
