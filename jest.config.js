@@ -1,15 +1,21 @@
-const shared = { setupFiles: ['<rootDir>/test/setup.ts'], roots: ['<rootDir>/src'] };
+const roots = ['<rootDir>/src'];
 
-module.exports = {
-  testTimeout: 30_000,
-  projects: [
-    {
-      displayName: 'logic',
-      testMatch: ['**/*.test.ts'],
-      roots: shared.roots,
-      transform: { '\\.ts$': 'babel-jest' },
-    },
-    { ...shared, displayName: 'ios', preset: 'jest-expo/ios', testMatch: ['**/*.test.tsx'] },
-    { ...shared, displayName: 'android', preset: 'jest-expo/android', testMatch: ['**/*.test.tsx'] },
-  ],
-};
+/** Logic runs with the device's clock on both sides of UTC. */
+const logicProjects = ['America/Los_Angeles', 'Europe/London', 'Pacific/Auckland'].map((timeZone) => ({
+  displayName: timeZone,
+  roots,
+  testMatch: ['**/*.test.ts'],
+  transform: { '\\.ts$': 'babel-jest' },
+  testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
+  testEnvironmentOptions: { timeZone },
+}));
+
+const screenProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  roots,
+  testMatch: ['**/*.test.tsx'],
+  preset: `jest-expo/${platform}`,
+  setupFiles: ['<rootDir>/test/setup.ts'],
+}));
+
+module.exports = { testTimeout: 30_000, projects: [...logicProjects, ...screenProjects] };

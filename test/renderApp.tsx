@@ -45,7 +45,8 @@ export async function renderApp({
       serverTime: new Date().toISOString(),
     },
   });
-  const requests = stubServer({ 'GET /sync': pullChanges, ...responders });
+  const allResponders = { 'GET /sync': pullChanges, ...responders };
+  const requests = stubServer(allResponders);
   if (identity) await saveCredentials(services, { token: 'token', identity });
   const session = new SessionController(services);
   openSessions.push(session);
@@ -53,6 +54,7 @@ export async function renderApp({
   await advanceTime();
   return {
     requests,
+    responders: allResponders,
     services,
     session,
     findRequest: (route: string) => requests.find((request) => request.route === route),

@@ -48,6 +48,20 @@ export class Phone {
     await this.getByRole('tab', new RegExp(`^${name}`)).click();
   }
 
+  /** Needs a context with `hasTouch`. */
+  async swipeLeft(start: Locator) {
+    const { x, y } = await start.boundingBox();
+    const devTools = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= 10; step++) {
+      const touchPoints = [{ x: x + 20 - 20 * step, y: y + 20 }];
+      await devTools.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints,
+      });
+    }
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
   async setOffline(isOffline: boolean) {
     await this.page.context().setOffline(isOffline);
   }

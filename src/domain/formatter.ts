@@ -91,8 +91,8 @@ export class Formatter {
   formatDateRange({ from, to }: DateRange): string {
     const toText = this.formatDate(to, 'dayMonth');
     if (from === to) return toText;
-    const lastDayPattern = new RegExp(`\\b${getDayOfMonth(to)}\\b`);
-    if (from.slice(0, 7) === to.slice(0, 7) && lastDayPattern.test(toText))
+    const lastDayPattern = new RegExp(`\\b${getDayOfMonth(to)}\\b`, 'g');
+    if (from.slice(0, 7) === to.slice(0, 7) && toText.match(lastDayPattern)?.length === 1)
       return toText.replace(lastDayPattern, `${getDayOfMonth(from)}–$&`);
     return `${this.formatDate(from, 'dayMonth')} – ${toText}`;
   }

@@ -1,5 +1,4 @@
 import { bigint, bigserial, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../db/columns.js';
 import { recordColumns } from './recordColumns.js';
 
 const { familyId, audience, createdAt } = recordColumns;

@@ -80,10 +80,10 @@ export function listPreviewOwners(pattern: PatternDefinition): string[] {
   return listDates(createRange(pattern.startDate, nightCount)).map((date) => getPatternOwner(pattern, date));
 }
 
-/** The parent's whole percentage of one cycle, or of the first year of monthly weekends. */
+/** The parent's whole percentage of one cycle, or of four years of monthly weekends, which evens out fifth weekends. */
 export function getPatternShare(pattern: PatternDefinition, parentId: string): number {
   const owners = pattern.monthlyWeekends
-    ? listDates(createRange(pattern.startDate, 365)).map((date) => getPatternOwner(pattern, date))
+    ? listDates(createRange(pattern.startDate, 4 * 365)).map((date) => getPatternOwner(pattern, date))
     : pattern.sequence;
   return Math.round((100 * owners.filter((id) => id === parentId).length) / owners.length);
 }

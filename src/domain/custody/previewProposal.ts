@@ -1,14 +1,15 @@
-import { addDays, addMonths, getLaterDate, listDates, type CalendarDate } from '../calendarDate';
+import { addDays, addMonths, createRange, getLaterDate, listDates, type CalendarDate } from '../calendarDate';
 import { groupBy } from '../collections';
 import { countNights } from './countNights';
 import { getFirstProposedDate, getProposalChildIds, type ProposalContent } from './proposals';
 import { resolveNight } from './resolveNight';
-import type { HolidayRule, Night, Override, Pattern, Schedule } from './types';
+import type { Night, Pattern, Schedule } from './types';
 
 // Later than any real decision, so the previewed records take precedence.
 const accepted = { status: 'accepted', decidedAt: '9999-12-31T00:00:00.000Z' } as const;
 // Holidays alternate, so two years show a whole cycle.
 const RULE_PREVIEW_MONTH_COUNT = 24;
+const MAX_HOLIDAY_NIGHT_COUNT = 90;
 
 export interface PreviewContext {
   schedule: Schedule;
@@ -99,31 +100,52 @@ function getNightDeltas(
   return Object.fromEntries(parentIds.map((id) => [id, (countsAfter[id] ?? 0) - (countsBefore[id] ?? 0)]));
 }
 
-/** Overrides are measured over their own nights; patterns and holidays over the two years from their start. */
-export function getProposalEffect(context: PreviewContext, proposal: ProposalContent): ProposalEffect {
+/** One night of each special agreement that covers a night which the proposal covers too, split by which of them wins. */
+function findOverlaps(
+  context: PreviewContext,
+  preview: Schedule,
+  proposal: ProposalContent,
+  dates: CalendarDate[],
+): Omit<ProposalEffect, 'nightChanges'> {
   const { schedule, today } = context;
-  const preview = previewSchedule(context, proposal);
+  const isFuturePattern = ({ status, effectiveFrom }: Pattern): boolean =>
+    status === 'accepted' && (effectiveFrom as CalendarDate) > today;
+  const isSpecial = (night: Night): boolean =>
+    night.kind !== 'patterns' || (proposal.kind === 'patterns' && isFuturePattern(night.record));
+  // A pattern agreed for years ahead starts beyond `dates`.
+  const futureStartDates = schedule.patterns
+    .filter(isFuturePattern)
+    .flatMap(({ effectiveFrom }) =>
+      listDates(createRange(effectiveFrom as CalendarDate, MAX_HOLIDAY_NIGHT_COUNT)),
+    );
   const proposalAlone = previewSchedule(
     { ...context, schedule: { patterns: [], overrides: [], holidayRules: [] } },
     proposal,
   );
-  const dates = listAffectedDates(context, proposal);
-  const childIds = getProposalChildIds(proposal);
 
-  const replacedNights = new Map<string, Night>();
-  const prevailingNights = new Map<string, Night>();
-  const isRoutine = (record: Pattern | Override | HolidayRule): boolean =>
-    'sequence' in record && (proposal.kind !== 'patterns' || (record.effectiveFrom as CalendarDate) <= today);
-  for (const childId of childIds) {
-    for (const date of dates) {
+  const replaced = new Map<string, Night>();
+  const prevailing = new Map<string, Night>();
+  for (const childId of getProposalChildIds(proposal)) {
+    for (const date of [...dates, ...futureStartDates]) {
       const night = resolveNight(schedule, childId, date);
-      if (!night || isRoutine(night.record)) continue;
-      if (isDecidedBy(resolveNight(preview, childId, date), proposal))
-        replacedNights.set(night.record.id, replacedNights.get(night.record.id) ?? night);
-      else if (proposal.kind === 'holidayRules' && resolveNight(proposalAlone, childId, date))
-        prevailingNights.set(night.record.id, prevailingNights.get(night.record.id) ?? night);
+      if (!night || !isSpecial(night)) continue;
+      const isReplaced = isDecidedBy(resolveNight(preview, childId, date), proposal);
+      const isPrevailing =
+        proposal.kind === 'holidayRules' && resolveNight(proposalAlone, childId, date) !== null;
+      const nightsByRecordId = isReplaced ? replaced : prevailing;
+      if ((isReplaced || isPrevailing) && !nightsByRecordId.has(night.record.id))
+        nightsByRecordId.set(night.record.id, night);
     }
   }
+  return { replacedNights: [...replaced.values()], prevailingNights: [...prevailing.values()] };
+}
+
+/** Overrides are measured over their own nights; patterns and holidays over the two years from their start. */
+export function getProposalEffect(context: PreviewContext, proposal: ProposalContent): ProposalEffect {
+  const { schedule } = context;
+  const preview = previewSchedule(context, proposal);
+  const dates = listAffectedDates(context, proposal);
+  const childIds = getProposalChildIds(proposal);
 
   const changes = childIds.map((childId) => ({
     childId,
@@ -135,7 +157,6 @@ export function getProposalEffect(context: PreviewContext, proposal: ProposalCon
       childIds: group.map(({ childId }) => childId),
       deltasByParentId: group[0].deltasByParentId,
     })),
-    replacedNights: [...replacedNights.values()],
-    prevailingNights: [...prevailingNights.values()],
+    ...findOverlaps(context, preview, proposal, dates),
   };
 }
