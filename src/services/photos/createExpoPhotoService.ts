@@ -1,5 +1,88 @@
-import type { PhotoService } from './PhotoService';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
+import type { PhotoService, PhotoSource, PickedPhoto } from './PhotoService';
+
+const JPEG_QUALITY = 0.85;
+/** Where expo-image-picker and expo-image-manipulator write, inside the cache directory. */
+const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+
+// iOS purges the cache directory, so queued photos live in the document directory.
+const getUploadDirectory = (): Directory => new Directory(Paths.document, 'uploads');
+const getFile = (fileName: string): File => new File(getUploadDirectory(), fileName);
+
+function removeIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+async function pick(source: PhotoSource, maxCount: number): Promise<PickedPhoto[] | 'denied'> {
+  const isCamera = source === 'camera';
+  const { granted } = await (isCamera
+    ? requestCameraPermissionsAsync()
+    : requestMediaLibraryPermissionsAsync());
+  if (!granted) return 'denied';
+
+  const options: ImagePickerOptions = { mediaTypes: 'images', exif: true };
+  const { assets } = await (isCamera
+    ? launchCameraAsync(options)
+    : launchImageLibraryAsync({
+        ...options,
+        allowsMultipleSelection: maxCount > 1,
+        selectionLimit: maxCount,
+      }));
+  return (assets ?? []).map(({ uri, fileName, width, height, exif }) => ({
+    uri,
+    name: fileName ?? null,
+    byteCount: new File(uri).size,
+    pixelCount: width * height,
+    exifDate: typeof exif?.DateTimeOriginal === 'string' ? exif.DateTimeOriginal : null,
+  }));
+}
+
+async function compress(uri: string, maxSide: number): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    // The picker's width and height may precede the EXIF rotation, so they are read from the decoded image.
+    const original = await context.renderAsync();
+    const { width, height } = original;
+    original.release();
+    if (Math.max(width, height) > maxSide)
+      context.resize(width > height ? { width: maxSide } : { height: maxSide });
+    const image = await context.renderAsync();
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    image.release();
+    return result.uri;
+  } finally {
+    context.release();
+  }
+}
 
 export function createExpoPhotoService(): PhotoService {
-  return {};
+  return {
+    pick,
+    compress,
+    readBytes: (uri) => new File(uri).bytes(),
+    async saveFile(fileName, uri) {
+      getUploadDirectory().create({ idempotent: true });
+      await new File(uri).copy(getFile(fileName), { overwrite: true });
+    },
+    getFileUri: async (fileName) => getFile(fileName).uri,
+    async appendFile(form, fieldName, fileName) {
+      // React Native's XMLHttpRequest streams a part of this shape from disk.
+      const part = { uri: getFile(fileName).uri, name: fileName, type: 'image/jpeg' };
+      form.append(fieldName, part as unknown as Blob);
+    },
+    removeFile: async (fileName) => removeIfPresent(getFile(fileName)),
+    async clearCaches() {
+      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+      for (const name of TEMPORARY_DIRECTORY_NAMES) removeIfPresent(new Directory(Paths.cache, name));
+    },
+  };
 }

@@ -1,6 +1,8 @@
-import type { FamilyModule, FamilyScope } from '../FamilySession';
+import type { FamilyScope } from '../FamilySession';
+import { PhotoUploads } from './PhotoUploads';
 
-export async function openPhotoUploads(scope: FamilyScope): Promise<FamilyModule> {
-  void scope;
-  return {};
+export async function openPhotoUploads(scope: FamilyScope): Promise<PhotoUploads> {
+  const uploads = new PhotoUploads(scope);
+  await uploads.load();
+  return uploads;
 }

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { isUndecided } from '../../../domain/expenses/expenseList';
+import type { Expense } from '../../../domain/expenses/types';
+import { usePeople } from '../../../hooks/useFamily';
+import { useParentNavigation } from '../../../navigation/useParentNavigation';
+import { AnswerButtons } from '../AnswerButtons';
+import { SharesCard } from '../SharesCard';
+import { ExpenseHistory } from './ExpenseHistory';
+import { PayerButtons } from './PayerButtons';
+import { ReceiptCard } from './ReceiptCard';
+
+export function ExpenseDetails({ expense }: { expense: Expense }): ReactElement {
+  const navigation = useParentNavigation();
+  const debtor = usePeople().getParent(expense.debtorId);
+  const { id, disputeNote, receiptPhotoId, status } = expense;
+  const isPayer = !debtor.isMe;
+  return (
+    <>
+      <Notice
+        tone="warning"
+        text={status === 'disputed' ? `${debtor.label} wrote: “${disputeNote}”` : undefined}
+      />
+      <SharesCard {...expense} />
+      {isUndecided(expense) &&
+        (isPayer ? <PayerButtons expense={expense} /> : <AnswerButtons expense={expense} />)}
+      {receiptPhotoId ? (
+        <ReceiptCard key={receiptPhotoId} photoId={receiptPhotoId} description={expense.description} />
+      ) : null}
+      <ExpenseHistory expenseId={id} />
+      <Button
+        title="Add again"
+        icon="repeat"
+        variant="card"
+        onPress={() => navigation.navigate('ExpenseEditor', { mode: 'repeat', expenseId: id })}
+      />
+    </>
+  );
+}

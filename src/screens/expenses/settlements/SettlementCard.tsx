@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { Column, Row } from '../../../components/Layout';
+import { ParentAvatar } from '../../../components/ParentAvatar';
+import { SyncBadge } from '../../../components/SyncBadge';
+import type { Settlement } from '../../../domain/expenses/types';
+import { formatCount } from '../../../domain/text';
+import { useFamilyScope, useIsWaiting, usePeople } from '../../../hooks/useFamily';
+import { useFormatter } from '../../../hooks/useFamilyTime';
+import { markNotReceived } from '../../../store/expenseMutations';
+import { useFormatMoney } from '../useFormatMoney';
+
+export function SettlementCard({ settlement }: { settlement: Settlement }): ReactElement {
+  const { engine } = useFamilyScope();
+  const people = usePeople();
+  const formatter = useFormatter();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { id, amountMinor, currency, expenseCount, settledBy, createdAt, notReceivedAt } = settlement;
+  const [creditor, debtor] = [people.getParent(settlement.creditorId), people.getParent(settlement.debtorId)];
+  const amountText = useFormatMoney()(amountMinor, currency);
+  const expensesText = formatCount(expenseCount, 'expense');
+  const canReopen = !useIsWaiting(id) && creditor.isMe && notReceivedAt === null && amountMinor > 0;
+
+  return (
+    <Card>
+      <Row>
+        <ParentAvatar parent={debtor} />
+        <Column gap="none" isFlexible>
+          <AppText variant="rowTitle">
+            {amountMinor > 0
+              ? `${debtor.label} paid ${creditor.objectLabel} ${amountText}`
+              : 'Nothing was owed'}
+          </AppText>
+          <AppText variant="detail" color="textSecondary">
+            {`${expensesText} · marked by ${people.getParent(settledBy).objectLabel}\n${formatter.formatInstant(createdAt)}`}
+          </AppText>
+          <SyncBadge recordId={id} />
+        </Column>
+      </Row>
+      {notReceivedAt !== null && (
+        <Row>
+          <Badge
+            text={`Not received · ${formatter.formatInstant(notReceivedAt)}`}
+            tone="danger"
+            icon="alert-circle"
+          />
+        </Row>
+      )}
+      {canReopen && (
+        <Button title="Not received" variant="secondary" isCompact onPress={() => setIsConfirming(true)} />
+      )}
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Payment not received?"
+        message={`This reopens ${expensesText}, puts ${amountText} back on the balance and tells ${debtor.displayName}.`}
+        confirmTitle="Mark as not received"
+        onConfirm={() => markNotReceived(engine, settlement)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Card>
+  );
+}

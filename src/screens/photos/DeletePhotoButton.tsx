@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
+import type { Photo } from '../../domain/photos/album';
+import { useFamilyScope } from '../../hooks/useFamily';
+import { deletePhoto } from '../../store/photos/photoMutations';
+
+/** Renders nothing unless the signed-in parent uploaded the photo. */
+export function DeletePhotoButton({ photo }: { photo: Photo }): ReactElement | null {
+  const { engine, identity } = useFamilyScope();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (photo.uploaderId !== identity.parentId) return null;
+  return (
+    <>
+      <IconButton icon="trash-outline" label="Delete photo" onPress={() => setIsConfirming(true)} />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Delete this photo?"
+        message="It's removed from the album for everyone in the family, and can't be brought back."
+        confirmTitle="Delete for everyone"
+        onConfirm={() => deletePhoto(engine, photo.id)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
