@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { PairDeviceScreen } from '../screens/child/devices/PairDeviceScreen';
 import { NavigationRoot } from './NavigationRoot';
 import type { AuthParamList } from './types';
 
@@ -13,6 +14,7 @@ export function AuthNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="PairDevice" component={PairDeviceScreen} />
       </Stack.Navigator>
     </NavigationRoot>
   );

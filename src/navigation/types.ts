@@ -17,6 +17,12 @@ import type { SettingsParams } from '../screens/settings/routes';
 export type AuthParamList = {
   Welcome: undefined;
   SignUp: undefined;
+  PairDevice: undefined;
+};
+
+export type ChildViewParamList = {
+  Dashboard: undefined;
+  Album: undefined;
 };
 
 export type OnboardingParamList = {

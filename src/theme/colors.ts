@@ -88,19 +88,27 @@ export const darkColors: Colors = {
 };
 
 /** Keyed by the solid colour, which is what a parent's record stores. */
-export const parentPalette: Record<ParentColor, { name: string; lightTint: string; darkTint: string }> = {
-  '#1D64D8': { name: 'Blue', lightTint: '#C4DAFF', darkTint: '#2A4778' },
-  '#C2410C': { name: 'Orange', lightTint: '#FDCCBD', darkTint: '#6F3421' },
-  '#0B7A75': { name: 'Teal', lightTint: '#ACE6E2', darkTint: '#005350' },
-  '#6D3FD1': { name: 'Violet', lightTint: '#D9D3FE', darkTint: '#493D74' },
-  '#BE185D': { name: 'Rose', lightTint: '#FDC9D4', darkTint: '#6E3042' },
-  '#2F7D32': { name: 'Green', lightTint: '#C2E4C1', darkTint: '#255426' },
-  '#946200': { name: 'Ochre', lightTint: '#F1D4AE', darkTint: '#624000' },
-  '#93329E': { name: 'Plum', lightTint: '#EDCCF0', darkTint: '#5F3563' },
+export const parentPalette: Record<
+  ParentColor,
+  { name: string; lightTint: string; darkTint: string; shade: string }
+> = {
+  '#1D64D8': { name: 'Blue', lightTint: '#C4DAFF', darkTint: '#2A4778', shade: '#13428F' },
+  '#C2410C': { name: 'Orange', lightTint: '#FDCCBD', darkTint: '#6F3421', shade: '#802B08' },
+  '#0B7A75': { name: 'Teal', lightTint: '#ACE6E2', darkTint: '#005350', shade: '#07514D' },
+  '#6D3FD1': { name: 'Violet', lightTint: '#D9D3FE', darkTint: '#493D74', shade: '#482A8A' },
+  '#BE185D': { name: 'Rose', lightTint: '#FDC9D4', darkTint: '#6E3042', shade: '#7D103D' },
+  '#2F7D32': { name: 'Green', lightTint: '#C2E4C1', darkTint: '#255426', shade: '#1F5221' },
+  '#946200': { name: 'Ochre', lightTint: '#F1D4AE', darkTint: '#624000', shade: '#624100' },
+  '#93329E': { name: 'Plum', lightTint: '#EDCCF0', darkTint: '#5F3563', shade: '#612168' },
 };
 
 export const parentColors = Object.keys(parentPalette) as [ParentColor, ParentColor, ...ParentColor[]];
 
 export function getParentTint(color: ParentColor, colors: Colors): string {
   return parentPalette[color][colors.isDark ? 'darkTint' : 'lightTint'];
+}
+
+/** The night sky of the child's tonight card. White text keeps its contrast on both ends. */
+export function getParentGradient(color: ParentColor): readonly [string, string] {
+  return [parentPalette[color].shade, color];
 }

@@ -12,6 +12,7 @@ export const typography = {
     fontVariant: ['tabular-nums'],
     letterSpacing: -0.5,
   },
+  childTitle: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.4 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '800', letterSpacing: -0.3 },
   heading: { fontSize: 22, lineHeight: 28, fontWeight: '800', letterSpacing: -0.2 },
   childBody: { fontSize: 20, lineHeight: 26, fontWeight: '600' },

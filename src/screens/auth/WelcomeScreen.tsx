@@ -69,6 +69,13 @@ export function WelcomeScreen({
               isFlexible
               onPress={() => navigation.navigate('SignUp')}
             />
+            <Button
+              title="I’m a child"
+              variant="text"
+              icon="happy-outline"
+              isFlexible
+              onPress={() => navigation.navigate('PairDevice')}
+            />
           </Row>
         </Column>
       </Column>

@@ -1,6 +1,16 @@
 import type { AreaRoutes } from '../../navigation/types';
+import { ChildDevicesScreen } from './devices/ChildDevicesScreen';
+import { EnterChildModeScreen } from './mode/EnterChildModeScreen';
 import { ParentPinScreen } from './mode/ParentPinScreen';
 
-export type ChildParams = { ParentPin: undefined };
+/** The parent's routes. The child's own are in `ChildNavigator`. */
+export type ChildParams = {
+  ChildDevices: undefined;
+  EnterChildMode: undefined;
+  ParentPin: undefined;
+};
 
-export const childRoutes: AreaRoutes = { sheets: { ParentPin: ParentPinScreen } };
+export const childRoutes: AreaRoutes = {
+  details: { ChildDevices: ChildDevicesScreen },
+  sheets: { EnterChildMode: EnterChildModeScreen, ParentPin: ParentPinScreen },
+};

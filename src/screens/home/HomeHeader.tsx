@@ -26,11 +26,18 @@ export function HomeHeader(): ReactElement {
       title={`${getGreeting(deviceTime)}, ${me.displayName}`}
       hasGlow
       actions={
-        <IconButton
-          icon="settings-outline"
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <IconButton
+            icon="happy-outline"
+            label="Child mode"
+            onPress={() => navigation.navigate('EnterChildMode')}
+          />{' '}
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       <TonightCards />

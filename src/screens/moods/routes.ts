@@ -1,5 +1,6 @@
 import type { AreaRoutes } from '../../navigation/types';
+import { MoodHistoryScreen } from './MoodHistoryScreen';
 
-export type MoodParams = Record<never, undefined>;
+export type MoodParams = { MoodHistory: undefined };
 
-export const moodRoutes: AreaRoutes = {};
+export const moodRoutes: AreaRoutes = { details: { MoodHistory: MoodHistoryScreen } };

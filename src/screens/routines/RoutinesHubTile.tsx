@@ -1,5 +1,16 @@
 import type { ReactElement } from 'react';
+import { Tile } from '../../components/Tile';
+import { useParentNavigation } from '../../navigation/useParentNavigation';
 
-export function RoutinesHubTile(): ReactElement | null {
-  return null;
+export function RoutinesHubTile(): ReactElement {
+  const navigation = useParentNavigation();
+  return (
+    <Tile
+      icon="sunny"
+      tone="success"
+      title="Routines"
+      detail="The same in both homes"
+      onPress={() => navigation.navigate('Routines')}
+    />
+  );
 }

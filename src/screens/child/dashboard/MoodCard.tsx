@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Emoji } from '../../../components/Emoji';
+import { Row } from '../../../components/Layout';
+import { SyncBadge } from '../../../components/SyncBadge';
+import { Touchable } from '../../../components/Touchable';
+import { describeMoodReaders } from '../../../domain/child/childText';
+import {
+  findMood,
+  getMoodFace,
+  getMoodReply,
+  moodFaces,
+  type MoodCheckin,
+  type MoodFace,
+} from '../../../domain/child/moods';
+import { getErrorText } from '../../../domain/wording/errorText';
+import { usePeople, useRecords } from '../../../hooks/useFamily';
+import { useFormatter } from '../../../hooks/useFamilyTime';
+import { createThemedStyles, radii, spacing, touchTarget } from '../../../theme';
+import { useChildViewer } from '../childContext';
+import { ChildCard, ChildCardTitle } from './ChildCard';
+import { MoodForm } from './MoodForm';
+import { ReadAloudButton } from './ReadAloudButton';
+
+const QUESTION = 'How do you feel today?';
+
+function MoodPrompt({ onChoose }: { onChoose(face: MoodFace): void }): ReactElement {
+  const styles = useStyles();
+  const { isOlder } = useChildViewer();
+  const readersText = describeMoodReaders(usePeople());
+  return (
+    <>
+      <ChildCardTitle title={QUESTION} detail={readersText}>
+        <ReadAloudButton label="Read the question aloud" text={`${QUESTION} Tap a face. ${readersText}`} />
+      </ChildCardTitle>
+      <Row gap="xs" style={styles.faces}>
+        {moodFaces.map((face) => (
+          <Touchable
+            key={face.mood}
+            label={face.name}
+            onPress={() => onChoose(face)}
+            style={[styles.face, isOlder && styles.calmFace]}
+          >
+            <Emoji symbol={face.emoji} size={isOlder ? 28 : 38} />
+          </Touchable>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function MoodReply({ checkin }: { checkin: MoodCheckin }): ReactElement {
+  const { isOlder } = useChildViewer();
+  const { emoji, name } = getMoodFace(checkin.mood);
+  const replyText = getMoodReply(checkin.mood);
+  const doneText = getErrorText('already_checked_in');
+  return (
+    <>
+      <ChildCardTitle emoji={emoji} title={name} detail={doneText}>
+        <ReadAloudButton label="Read the answer aloud" text={`${replyText} ${doneText}`} />
+      </ChildCardTitle>
+      <AppText aria-live="polite" variant={isOlder ? 'body' : 'childBody'}>
+        {replyText}
+      </AppText>
+      <SyncBadge recordId={checkin.id} />
+    </>
+  );
+}
+
+export function MoodCard(): ReactElement {
+  const checkin = findMood(useRecords('moods'), useChildViewer().child.id, useFormatter().today);
+  const [face, setFace] = useState<MoodFace>();
+  const close = (): void => setFace(undefined);
+  return (
+    <ChildCard>
+      {checkin ? <MoodReply checkin={checkin} /> : <MoodPrompt onChoose={setFace} />}
+      <BottomSheet isVisible={face !== undefined} title="Is this how you feel?" onClose={close}>
+        {face && <MoodForm face={face} onClose={close} />}
+      </BottomSheet>
+    </ChildCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  faces: { marginTop: spacing.xs, marginHorizontal: -spacing.xs },
+  face: {
+    flex: 1,
+    minHeight: touchTarget.child + spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.isDark ? colors.selected : colors.tones.warning.surface,
+  },
+  calmFace: { minHeight: touchTarget.child, borderRadius: radii.control, backgroundColor: colors.selected },
+}));
