@@ -7,6 +7,7 @@ jest.mock(
 );
 jest.mock('@react-native-vector-icons/ionicons', () => ({ Ionicons: () => null }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-linking', () => ({ useLinkingURL: () => null }));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'sha256' },

@@ -1,5 +1,29 @@
 import type { NotificationService } from '../../src/services/notifications/NotificationService';
 
-export function createTestNotificationService(): NotificationService {
-  return {};
+/** Keeps notifications in memory. The app counts as closed, and the user allows the prompt. */
+export function createTestNotificationService(permission = 'granted') {
+  const scheduled = new Map();
+  const presented = [];
+  const tapListeners = new Set<(target) => void>();
+  const service: NotificationService = {
+    getPermission: async () => permission,
+    requestPermission: jest.fn(async () => (permission = 'granted')),
+    getDeviceToken: async () => null,
+    listScheduled: async () => [...scheduled.values()],
+    schedule: jest.fn(async (notification) => void scheduled.set(notification.id, notification)),
+    cancel: async (id) => void scheduled.delete(id),
+    presentInBackground: async (notification) => void presented.push(notification),
+    clear: async () => scheduled.clear(),
+    subscribeToTaps(listener) {
+      tapListeners.add(listener);
+      return () => tapListeners.delete(listener);
+    },
+    registerBackgroundTask: jest.fn(),
+  };
+  return {
+    ...service,
+    scheduled,
+    presented,
+    tap: (target) => tapListeners.forEach((listener) => listener(target)),
+  };
 }

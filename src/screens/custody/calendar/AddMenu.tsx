@@ -6,6 +6,23 @@ import { ListRow } from '../../../components/ListRow';
 import { usePeople } from '../../../hooks/useFamily';
 import { useParentNavigation } from '../../../navigation/useParentNavigation';
 
+const eventEntries = [
+  {
+    route: 'EventEditor',
+    icon: 'calendar',
+    tone: 'info',
+    title: 'Event',
+    detail: 'A club, an appointment, a party',
+  },
+  {
+    route: 'ReminderEditor',
+    icon: 'alarm',
+    tone: 'violet',
+    title: 'Reminder',
+    detail: 'For you alone, or for both of you',
+  },
+] as const;
+
 const scheduleEntries = [
   {
     route: 'Override',
@@ -42,7 +59,10 @@ const noChildrenEntries = [
 
 export function AddMenu({ isVisible, onClose }: { isVisible: boolean; onClose(): void }): ReactElement {
   const navigation = useParentNavigation();
-  const entries = usePeople().children.length > 0 ? scheduleEntries : noChildrenEntries;
+  const entries = [
+    ...eventEntries,
+    ...(usePeople().children.length > 0 ? scheduleEntries : noChildrenEntries),
+  ];
   return (
     <BottomSheet isVisible={isVisible} title="Add" onClose={onClose}>
       <RowGroup>

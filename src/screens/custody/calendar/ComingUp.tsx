@@ -5,6 +5,7 @@ import { listNextHandovers } from '../../../domain/custody/handovers';
 import { usePeople, useSchedule } from '../../../hooks/useFamily';
 import { useNow } from '../../../hooks/useFamilyTime';
 import { useParentNavigation } from '../../../navigation/useParentNavigation';
+import { UpcomingEvents } from '../../events/UpcomingEvents';
 import { HandoverRow } from '../HandoverRow';
 import { OpenProposals } from '../proposal/OpenProposals';
 
@@ -34,6 +35,7 @@ export const ComingUp = memo(function ComingUp({ childId }: { childId: string | 
         </RowGroup>
       ))}
       <OpenProposals />
+      <UpcomingEvents childId={childId} />
     </>
   );
 });

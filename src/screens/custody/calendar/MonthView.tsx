@@ -5,6 +5,8 @@ import { useCalendarDays } from '../../../hooks/useCustody';
 import { usePeople } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
 import { useParentNavigation } from '../../../navigation/useParentNavigation';
+import { EventHistoryNotice } from '../../events/EventHistoryNotice';
+import { useEventHistory, useEventsByDate } from '../../events/useEvents';
 import { Legend } from './Legend';
 
 export function MonthView({ range, childId }: { range: DateRange; childId: string | null }): ReactElement {
@@ -12,14 +14,19 @@ export function MonthView({ range, childId }: { range: DateRange; childId: strin
   const people = usePeople();
   const gridRange = getMonthGridRange(range.from, useFormatter().locale.firstWeekday);
   const days = useCalendarDays(gridRange, childId ? [childId] : people.childIds);
+  const eventsByDate = useEventsByDate(gridRange, childId);
+  const history = useEventHistory(gridRange);
+  const eventCountsByDate = new Map([...eventsByDate].map(([date, events]) => [date, events.length]));
   return (
     <>
       <MonthGrid
         month={range.from}
         days={days}
+        eventCountsByDate={eventCountsByDate}
         onPressDate={(date) => navigation.navigate('Day', { date })}
       />
       <Legend days={days.filter(({ date }) => isInRange(date, range))} />
+      <EventHistoryNotice history={history} />
     </>
   );
 }

@@ -14,9 +14,12 @@ import { usePeople } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
 import { useParentNavigation } from '../../../navigation/useParentNavigation';
 import { createThemedStyles, getParentTint, radii, spacing, useColors } from '../../../theme';
+import { EventHistoryNotice } from '../../events/EventHistoryNotice';
+import { EventRow } from '../../events/EventRow';
+import { useEventHistory, useEventsByDate } from '../../events/useEvents';
 import { Legend } from './Legend';
 
-function DayRow({ day }: { day: CalendarDay }): ReactElement {
+function DayRow({ day, eventCount }: { day: CalendarDay; eventCount: number }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const navigation = useParentNavigation();
@@ -28,7 +31,7 @@ function DayRow({ day }: { day: CalendarDay }): ReactElement {
 
   return (
     <Touchable
-      label={describeDay(day, 0, people, formatter)}
+      label={describeDay(day, eventCount, people, formatter)}
       onPress={() => navigation.navigate('Day', { date })}
       style={styles.row}
     >
@@ -69,14 +72,25 @@ function DayRow({ day }: { day: CalendarDay }): ReactElement {
 }
 
 export function WeekView({ range, childId }: { range: DateRange; childId: string | null }): ReactElement {
+  const styles = useStyles();
   const people = usePeople();
   const days = useCalendarDays(range, childId ? [childId] : people.childIds);
+  const eventsByDate = useEventsByDate(range, childId);
+  const history = useEventHistory(range);
   return (
     <Column gap="xs">
       {days.map((day) => (
-        <DayRow key={day.date} day={day} />
+        <View key={day.date}>
+          <DayRow day={day} eventCount={eventsByDate.get(day.date)?.length ?? 0} />
+          <View style={styles.events}>
+            {eventsByDate.get(day.date)?.map((event) => (
+              <EventRow key={event.id} event={event} date={day.date} />
+            ))}
+          </View>
+        </View>
       ))}
       <Legend days={days} />
+      <EventHistoryNotice history={history} />
     </Column>
   );
 }
@@ -91,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.background,
   },
+  events: { paddingLeft: spacing.xxl, paddingRight: spacing.sm },
   lanes: { position: 'absolute', inset: 0 },
   lane: { flex: 1 },
   date: { minWidth: 44, paddingVertical: 2, borderRadius: radii.control, alignItems: 'center' },

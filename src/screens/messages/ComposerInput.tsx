@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { createThemedStyles, radii, spacing, touchTarget, typography, useColors } from '../../theme';
+
+const MAX_LINE_COUNT = 5;
+
+interface ComposerInputProps {
+  label: string;
+  value: string;
+  onChange(text: string): void;
+}
+
+/** It grows with its text: a hidden copy sets the height, and the input fills it. */
+export function ComposerInput({ label, value, onChange }: ComposerInputProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.box}>
+      <AppText
+        aria-hidden
+        numberOfLines={value ? MAX_LINE_COUNT : 1}
+        style={[styles.text, styles.sizer]}
+      >{`${value} `}</AppText>
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={2}
+        multiline
+        value={value}
+        onChangeText={onChange}
+        style={[styles.text, styles.input]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: { flex: 1, borderRadius: radii.hero, backgroundColor: colors.background },
+  text: {
+    ...typography.body,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: (touchTarget.parent - typography.body.lineHeight) / 2,
+  },
+  sizer: { opacity: 0 },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.hero,
+    color: colors.text,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,134 @@
+import { createStore } from 'zustand/vanilla';
+import { toWallTime, type Zone } from '../../domain/familyTime';
+import { Formatter } from '../../domain/formatter';
+import { memoizeLast } from '../../domain/memoize';
+import { listArrivals, type Correspondence } from '../../domain/notifications/listArrivals';
+import { isEnabledFor, planNotifications } from '../../domain/notifications/planNotifications';
+import type {
+  NotificationPermission,
+  NotificationService,
+} from '../../services/notifications/NotificationService';
+import { coalesceCalls, Mutex } from '../../sync/scheduling';
+import type { SyncState } from '../../sync/syncState';
+import type { FamilyModule, FamilyScope } from '../FamilySession';
+import { selectHasFamily, selectPeople, selectRecords, selectSchedule, selectZone } from '../selectors';
+import { DELIVERY_GRACE_MS, reconcileScheduled } from './reconcileScheduled';
+
+const OFFER_DISMISSED_KEY = 'notifications:offerDismissed';
+
+interface NotificationState {
+  /** Null until it has been read. It is read again after every sync, so a change in system settings shows. */
+  permission: NotificationPermission | null;
+  isOfferDismissed: boolean;
+}
+
+const createFormatter = memoizeLast(
+  (localeJson: string, zone: Zone, today: string) => new Formatter(JSON.parse(localeJson), zone, today),
+);
+
+const selectCorrespondence = (state: SyncState): Correspondence => ({
+  messages: selectRecords(state, 'messages'),
+  schedule: selectSchedule(state),
+});
+
+/** Keeps this phone's local notifications equal to what the synced records call for. */
+export class PhoneNotifications implements FamilyModule {
+  readonly store = createStore<NotificationState>(() => ({ permission: null, isOfferDismissed: false }));
+  private readonly service: NotificationService;
+  private readonly deviceCalls = new Mutex();
+  private unsubscribe: (() => void) | undefined;
+  private hasRequestedToken = false;
+
+  /** Resolves once the device is up to date. It never rejects: the next sync repeats a failed run. */
+  readonly reconcile = coalesceCalls(() => this.updateDevice().catch(() => undefined), this.deviceCalls);
+
+  constructor(private readonly scope: FamilyScope) {
+    this.service = scope.services.notifications;
+  }
+
+  async start(): Promise<void> {
+    const { engine, storage } = this.scope;
+    this.store.setState({ isOfferDismissed: (await storage.get(OFFER_DISMISSED_KEY)) !== null });
+    this.unsubscribe = engine.store.subscribe((state, previous) => this.handleChange(state, previous));
+    void this.reconcile();
+  }
+
+  stop(): void {
+    this.unsubscribe?.();
+    this.unsubscribe = undefined;
+  }
+
+  /** It waits for a run in progress, which could otherwise schedule after the wipe. */
+  wipe(): Promise<void> {
+    return this.deviceCalls.run(() => this.service.clear());
+  }
+
+  /** Shows the system prompt, unless the user has already answered it. */
+  async requestPermission(): Promise<void> {
+    if ((await this.service.getPermission()) === 'undetermined') {
+      await this.service.requestPermission();
+      await this.dismissOffer();
+    }
+    await this.reconcile();
+  }
+
+  async dismissOffer(): Promise<void> {
+    this.store.setState({ isOfferDismissed: true });
+    await this.scope.storage.set([[OFFER_DISMISSED_KEY, 'true']]);
+  }
+
+  private handleChange(state: SyncState, previous: SyncState): void {
+    const isPull = state.cursor !== previous.cursor;
+    if (isPull && selectHasFamily(previous) && state.confirmed !== previous.confirmed)
+      this.announceArrivals(state, previous);
+    if (isPull || state.queue !== previous.queue) void this.reconcile();
+  }
+
+  private announceArrivals(state: SyncState, previous: SyncState): void {
+    const people = selectPeople(state, this.scope.identity.parentId);
+    for (const arrival of listArrivals(
+      selectCorrespondence(previous),
+      selectCorrespondence(state),
+      people.me.id,
+    )) {
+      // A failure is made up for by the server's follow-up e-mail.
+      if (isEnabledFor(people, arrival))
+        this.deviceCalls.run(() => this.service.presentInBackground(arrival)).catch(() => undefined);
+    }
+  }
+
+  private async updateDevice(): Promise<void> {
+    const permission = await this.service.getPermission();
+    if (!this.unsubscribe) return;
+    if (permission !== this.store.getState().permission) this.store.setState({ permission });
+    const { engine, services, identity } = this.scope;
+    const state = engine.store.getState();
+    if (!selectHasFamily(state)) return;
+
+    const nowMs = engine.getNow();
+    const zone = selectZone(state);
+    const input = {
+      events: selectRecords(state, 'events'),
+      reminders: selectRecords(state, 'reminders'),
+      schedule: selectSchedule(state),
+      people: selectPeople(state, identity.parentId),
+      formatter: createFormatter(JSON.stringify(services.getLocale()), zone, toWallTime(nowMs, zone).date),
+    };
+    const plan =
+      permission === 'granted'
+        ? planNotifications(input, new Date(nowMs - DELIVERY_GRACE_MS).toISOString())
+        : [];
+    await reconcileScheduled(this.service, plan, nowMs, state.clockOffsetMs);
+    if (permission === 'granted' && state.isOnline && !this.hasRequestedToken)
+      void this.registerDeviceToken();
+  }
+
+  private async registerDeviceToken(): Promise<void> {
+    this.hasRequestedToken = true;
+    const body = await this.service.getDeviceToken();
+    if (body)
+      await this.scope.api
+        .call('registerDeviceToken', { body })
+        .catch(() => (this.hasRequestedToken = false));
+  }
+}
