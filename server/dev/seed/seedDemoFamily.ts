@@ -23,7 +23,7 @@ export async function seedDemoFamily(
   await seedReminders(family, today);
   await seedPhotos(family, today);
   await seedExpenses(family, today);
-  await seedMessages(family);
+  await seedMessages(family, today);
   await seedChildActivities(family, today);
   return family;
 }

@@ -5,15 +5,16 @@ async function findAttachment(
   parent: TestParent,
   type: 'event' | 'expense',
   title: string,
+  query = '',
 ): Promise<object | null> {
-  const { records } = await parent.api.call('GET', `/${type}s`);
+  const { records } = await parent.api.call('GET', `/${type}s${query}`);
   const target = records.find(
     (record: { title?: string; description?: string }) => (record.title ?? record.description) === title,
   );
   return target ? { type, refId: target.id } : null;
 }
 
-export async function seedMessages({ alex, sam }: TestFamily): Promise<void> {
+export async function seedMessages({ alex, sam }: TestFamily, today: string): Promise<void> {
   const questionId = await sam.api.create('/messages', {
     body: 'Leo has grown out of his school shoes again. Could you take him this week?',
   });
@@ -32,6 +33,6 @@ export async function seedMessages({ alex, sam }: TestFamily): Promise<void> {
   });
   await sam.api.create('/messages', {
     body: 'I can take him to this one.',
-    attachment: await findAttachment(sam, 'event', 'Dentist'),
+    attachment: await findAttachment(sam, 'event', 'Dentist', `?from=${today}`),
   });
 }

@@ -1,0 +1,71 @@
+import { insertMessageHistory } from '../server/dev/insertMessageHistory';
+import { expect, test } from './support/fixtures';
+
+const RETRY_TEXT = 'Not sent — tap to retry';
+
+test('keeps an offline message across a restart and sends it on retry', async ({ family, openPhone }) => {
+  const phone = await openPhone(family.alex);
+  await phone.openTab('Messages');
+  await phone.setOffline(true);
+  await phone.fill('Message Sam', 'See you at 6');
+  await phone.press('Send');
+  await expect(phone.getText(RETRY_TEXT)).toBeVisible();
+
+  await phone.setOffline(false);
+  await phone.restart();
+  await phone.openTab('Messages');
+  await phone.press(RETRY_TEXT);
+
+  await expect(phone.getText(/· Sent$/)).toBeVisible();
+  expect((await family.sam.api.call('GET', '/messages')).records).toMatchObject([{ body: 'See you at 6' }]);
+});
+
+test('creates no duplicate on a retry after a lost acknowledgement', async ({ family, openPhone }) => {
+  const phone = await openPhone(family.alex);
+  await phone.openTab('Messages');
+  await phone.page.route('**/{sync,socket-tickets}*', (route) => route.abort());
+  await phone.page.route('**/messages', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.restart();
+  await phone.openTab('Messages');
+  await phone.fill('Message Sam', 'See you at 6');
+  await phone.press('Send');
+  await expect(phone.getText(RETRY_TEXT)).toBeVisible();
+  expect((await family.sam.api.call('GET', '/messages')).records).toHaveLength(1);
+
+  await phone.press(RETRY_TEXT);
+
+  await expect(phone.getText(/^Sent$/)).toBeVisible();
+  expect((await family.sam.api.call('GET', '/messages')).records).toHaveLength(1);
+});
+
+test('marks a message read only once the thread is open', async ({ family, openPhone }) => {
+  await family.alex.api.create('/messages', { body: 'Hello' });
+  const [alexPhone, samPhone] = [await openPhone(family.alex), await openPhone(family.sam)];
+  await alexPhone.openTab('Messages');
+  await expect(samPhone.getText('1 unread')).toBeVisible();
+  await expect(alexPhone.getText(/· Sent$/)).toBeVisible();
+
+  await samPhone.openTab('Messages');
+
+  await expect(alexPhone.getText(/· Read$/)).toBeVisible();
+  await expect(samPhone.getByRole('tab', 'Messages')).toBeVisible();
+});
+
+test('opens a thread of 50,000 without a request, and loads older pages on scroll', async ({
+  family,
+  server,
+  openPhone,
+}) => {
+  await insertMessageHistory(server.databaseUrl, family, 50_000);
+  const phone = await openPhone(family.alex);
+  const pageUrls = [];
+  phone.page.on('request', (request) => request.url().includes('/messages') && pageUrls.push(request.url()));
+  await phone.openTab('Messages');
+  await expect(phone.getText('Message 50000')).toBeVisible();
+  expect(pageUrls).toEqual([]);
+
+  await expect(async () => {
+    await phone.page.getByTestId('thread').evaluate((list) => (list.scrollTop += list.clientHeight));
+    expect(await phone.getText('Message 49895').count()).toBe(1);
+  }).toPass({ intervals: [100], timeout: 20_000 });
+});
