@@ -97,6 +97,13 @@ describe('in child mode', () => {
     expect(isInChildMode()).toBe(true);
   });
 
+  it('stays after a notification tap', async () => {
+    const { services } = await renderChildMode();
+    act(() => services.notifications.tap({ screen: 'Messages' }));
+    await advanceTime();
+    expect(isInChildMode()).toBe(true);
+  });
+
   it('lets a sibling take over with their own PIN', async () => {
     await renderChildMode();
     await press('Switch child');
