@@ -60,7 +60,10 @@ describe('pushes', () => {
   );
 
   it('survive a restart', { timeout: 30_000 }, async () => {
-    const environment = { DATABASE_URL: await createTemporaryDatabase(inject('templateUrl')) };
+    const environment = {
+      DATABASE_URL: await createTemporaryDatabase(inject('templateUrl')),
+      FILE_DIRECTORY: server.context.config.FILE_DIRECTORY,
+    };
     const firstServer = await startDevServer({ environment });
     const { alex } = await createFamily(firstServer.url);
     await alex.api.create('/reminders', {

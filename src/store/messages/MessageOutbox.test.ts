@@ -4,6 +4,9 @@ import { buildSyncPage, stubServer } from '../../../test/stubServer';
 import { createApiClient } from '../../api/client';
 import { FamilySession } from '../FamilySession';
 
+// Opening a family loads child mode, whose PIN hashing is a native module.
+jest.mock('../../services/pinHash', () => ({}));
+
 const identity = { accountId: 'account', familyId: 'family', parentId: 'A', childId: null };
 
 beforeEach(() => jest.useFakeTimers());

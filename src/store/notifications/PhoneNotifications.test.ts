@@ -7,6 +7,9 @@ import { saveCredentials } from '../credentialStorage';
 import { SessionController } from '../SessionController';
 import { runBackgroundSync } from './runBackgroundSync';
 
+// Opening a family loads child mode, whose PIN hashing is a native module.
+jest.mock('../../services/pinHash', () => ({}));
+
 const parentIdentity = { accountId: 'account', familyId: 'family', parentId: 'A', childId: null };
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
