@@ -89,6 +89,19 @@ describe('a series', () => {
     expect(await listTitles(alex)).toEqual(['Dentist', 'Braces', 'Braces']);
   });
 
+  it('tells a parent whose unseen edit of a following event was replaced', async () => {
+    const { alex, sam } = await createFamily(server.url);
+    const [firstId, secondId] = await createSeries(alex);
+    const seenUpdatedAt = (await sam.api.call('GET', `/events/${secondId}`)).updatedAt;
+    await alex.api.call('PATCH', `/events/${secondId}`, { title: 'By Alex' });
+    await sam.api.call('PATCH', `/events/${firstId}`, {
+      title: 'By Sam',
+      seenUpdatedAt,
+      following: [{ id: secondId, seenUpdatedAt }],
+    });
+    expect(await listConflicts(alex)).toMatchObject([{ eventId: secondId }]);
+  });
+
   it('deletes this and following', async () => {
     const { alex, sam } = await createFamily(server.url);
     const [, secondId, thirdId] = await createSeries(alex);

@@ -53,19 +53,26 @@ export async function updateEvent(
   const fields = { ...getChangedFields(event, details), ...(hasMoved && times) };
   if (Object.keys(fields).length === 0) return;
 
-  const followingTimes = following.map((occurrence) => ({
-    id: occurrence.id,
-    ...(hasMoved && shiftOccurrence(occurrence, event, times, zone)),
-  }));
+  const getTimes = (occurrence: FamilyEvent): Partial<EventTimes> =>
+    hasMoved ? shiftOccurrence(occurrence, event, times, zone) : {};
+  const shownFields = { ...fields, updatedBy: identity.parentId as string };
   await engine.enqueue({
     operationId: 'updateEvent',
     params: { id: event.id },
-    body: { ...fields, seenUpdatedAt: event.updatedAt, following: followingTimes },
-    effects: [{ id: event.id }, ...followingTimes].map((occurrence) => ({
+    body: {
+      ...fields,
+      seenUpdatedAt: event.updatedAt,
+      following: following.map((occurrence) => ({
+        id: occurrence.id,
+        seenUpdatedAt: occurrence.updatedAt,
+        ...getTimes(occurrence),
+      })),
+    },
+    effects: [event, ...following].map((occurrence) => ({
       action: 'update',
       type: 'events',
       id: occurrence.id,
-      fields: { ...fields, ...occurrence, updatedBy: identity.parentId as string },
+      fields: { ...shownFields, ...(occurrence !== event && getTimes(occurrence)) },
     })),
     description: `Your change to “${event.title}”`,
     typedText: getTypedText(fields),

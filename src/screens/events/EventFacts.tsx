@@ -24,9 +24,6 @@ export function EventFacts({ event }: { event: FamilyEvent }): ReactElement {
 
   return (
     <>
-      <AppText role="heading" variant="title" selectable>
-        {event.title}
-      </AppText>
       <SyncBadge recordId={event.id} />
       <RowGroup>
         <ListRow

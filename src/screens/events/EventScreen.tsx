@@ -1,7 +1,10 @@
 import { useCallback, type ReactElement } from 'react';
 import { getErrorCode } from '../../api/ApiError';
+import { AppText } from '../../components/AppText';
+import { HeroCard } from '../../components/Card';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
@@ -54,10 +57,11 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
 
   return (
     <Screen
+      isHeaderScrolling
       header={
         <ScreenHeader
-          overline={formatter.formatDate(getEventRange(event, formatter.zone).from)}
           title="Event"
+          hasGlow
           onBack={navigation.goBack}
           actions={
             <IconButton
@@ -66,7 +70,18 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactE
               onPress={() => navigation.navigate('EventEditor', { eventId })}
             />
           }
-        />
+        >
+          <HeroCard>
+            <Column gap="xs">
+              <AppText variant="overline" color="onDarkSecondary">
+                {formatter.formatDate(getEventRange(event, formatter.zone).from)}
+              </AppText>
+              <AppText role="heading" variant="heading" color="onDark" selectable>
+                {event.title}
+              </AppText>
+            </Column>
+          </HeroCard>
+        </ScreenHeader>
       }
     >
       <EventConflicts eventId={eventId} />

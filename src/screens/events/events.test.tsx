@@ -64,7 +64,7 @@ describe('event editor', () => {
     await press('Save');
     expect(findRequest(`PATCH /events/${series[0].id}`).body).toEqual({
       title: 'Braces',
-      following: [{ id: series[1].id }, { id: series[2].id }],
+      following: series.slice(1).map(({ id, updatedAt }) => ({ id, seenUpdatedAt: updatedAt })),
       seenUpdatedAt: series[0].updatedAt,
       updatedAt: expect.any(String),
     });
@@ -94,6 +94,16 @@ describe('event screen', () => {
     const { services } = await renderApp({ records: { events: series } });
     act(() => services.notifications.tap({ screen: 'Event', eventId: series[1].id }));
     await advanceTime();
+    expect(screen.getByText('Repeats 1 more time')).toBeOnTheScreen();
+  });
+
+  it('opens from the tap that launched the app', async () => {
+    const subscribeToTaps = (listener) => {
+      listener({ screen: 'Event', eventId: series[1].id });
+      return jest.fn();
+    };
+    const notifications = { ...createTestNotificationService(), subscribeToTaps };
+    await renderApp({ records: { events: series }, services: { ...createTestServices(), notifications } });
     expect(screen.getByText('Repeats 1 more time')).toBeOnTheScreen();
   });
 

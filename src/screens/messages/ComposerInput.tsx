@@ -4,6 +4,8 @@ import { AppText } from '../../components/AppText';
 import { createThemedStyles, radii, spacing, touchTarget, typography, useColors } from '../../theme';
 
 const MAX_LINE_COUNT = 5;
+/** Gives an empty last line its height. */
+const NO_BREAK_SPACE = '\u00A0';
 
 interface ComposerInputProps {
   label: string;
@@ -19,9 +21,9 @@ export function ComposerInput({ label, value, onChange }: ComposerInputProps): R
     <View style={styles.box}>
       <AppText
         aria-hidden
-        numberOfLines={value ? MAX_LINE_COUNT : 1}
+        numberOfLines={MAX_LINE_COUNT}
         style={[styles.text, styles.sizer]}
-      >{`${value} `}</AppText>
+      >{`${value}${NO_BREAK_SPACE}`}</AppText>
       <TextInput
         aria-label={label}
         placeholder={label}

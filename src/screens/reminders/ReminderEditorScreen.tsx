@@ -33,8 +33,8 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
   const { me, coParent, hasCoParent } = usePeople();
   const zone = useZone();
   const now = useNow();
-  const storedReminder = useRecord('reminders', route.params?.reminderId);
-  const [reminder] = useState(storedReminder);
+  const [reminder] = useState(useRecord('reminders', route.params?.reminderId));
+  const [isDeleted, setIsDeleted] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useForm<ReminderValues>({
     defaultValues: reminder
@@ -56,7 +56,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
     <FormSheet
       title={reminder ? 'Edit reminder' : 'New reminder'}
       control={control}
-      isFinished={reminder && !storedReminder && !isConfirming}
+      isFinished={isDeleted && !isConfirming}
     >
       <FormTextField
         control={control}
@@ -103,7 +103,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
             title="Delete this reminder?"
             message={reminder.shared ? 'It disappears for both parents.' : "You won't be reminded."}
             confirmTitle="Delete"
-            onConfirm={() => deleteReminder(engine, reminder)}
+            onConfirm={() => deleteReminder(engine, reminder).then(() => setIsDeleted(true))}
             onClose={() => setIsConfirming(false)}
           />
         </>

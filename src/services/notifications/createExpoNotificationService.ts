@@ -90,6 +90,7 @@ export function createExpoNotificationService(): NotificationService {
     async clear() {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
+      Notifications.clearLastNotificationResponse();
     },
     subscribeToTaps(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null): void {

@@ -13,14 +13,15 @@ import { eventConflicts, type EventRow } from './tables.js';
 /**
  * When the older of two concurrent edits arrives second, its author gets 409. When it arrives first, it is
  * saved and then replaced, so its author is told through a conflict record. `event` is the row before `fields`.
+ * Returns whether an edit was replaced.
  */
 export async function reportReplacedEdit(
   write: MemberWrite,
   event: EventRow,
   fields: Partial<EventDetails>,
   seenUpdatedAt: string,
-): Promise<void> {
-  if (event.updatedAt <= seenUpdatedAt) return;
+): Promise<boolean> {
+  if (event.updatedAt <= seenUpdatedAt) return false;
   const unseenEdits = await write.db
     .select()
     .from(activity)
@@ -41,7 +42,7 @@ export async function reportReplacedEdit(
         isDeepStrictEqual(current?.[key], event[key]) && !isDeepStrictEqual(previous?.[key], event[key]),
     ),
   );
-  if (!lostEdit?.actorId) return;
+  if (!lostEdit?.actorId) return false;
 
   await insertRecord(write, eventConflictType, {
     id: randomUUID(),
@@ -54,6 +55,7 @@ export async function reportReplacedEdit(
     title: 'An event changed after your edit',
     body: 'Open Twinporch to see which version was kept.',
   });
+  return true;
 }
 
 export async function dismissConflict(write: MemberWrite, id: string): Promise<void> {

@@ -18,6 +18,10 @@ const detailsSchema = z.object({
     .describe('Minutes before the start: 15, 60 or 1440.'),
 });
 
+const seenUpdatedAtSchema = instantSchema
+  .optional()
+  .describe('updatedAt of the version that the user edited.');
+
 const occurrenceSchema = detailsSchema.pick({ start: true, end: true });
 
 export const createEventSchema = detailsSchema.extend({
@@ -30,9 +34,9 @@ export const createEventSchema = detailsSchema.extend({
 });
 
 export const updateEventSchema = detailsSchema.partial().extend({
-  seenUpdatedAt: instantSchema.optional().describe('updatedAt of the version that the user edited.'),
+  seenUpdatedAt: seenUpdatedAtSchema,
   following: z
-    .array(occurrenceSchema.partial().extend({ id: idSchema }))
+    .array(occurrenceSchema.partial().extend({ id: idSchema, seenUpdatedAt: seenUpdatedAtSchema }))
     .max(MAX_REPEAT_COUNT)
     .default([])
     .describe('Other events of the series that take the same change, each with its own times.'),

@@ -77,14 +77,25 @@ export async function updateEvent(
   const addedChildIds = details.childIds?.filter((childId) => !event.childIds.includes(childId));
   await assertChildIds(write, 'childIds', addedChildIds ?? []);
 
-  const timesById = new Map(following.map(({ id, ...times }) => [id, times]));
-  timesById.set(id, { ...(start && { start }), ...(end !== undefined && { end }) });
-  const occurrences = event.seriesId ? await findInSeries(write, event, [...timesById.keys()]) : [event];
-  for (const occurrence of occurrences) {
-    const fields = { ...details, ...timesById.get(occurrence.id) };
+  const ownEdit = { id, seenUpdatedAt, ...(start && { start }), ...(end !== undefined && { end }) };
+  const edits = [ownEdit, ...following.filter((edit) => edit.id !== id)];
+  const occurrences = [
+    event,
+    ...(await findInSeries(
+      write,
+      event,
+      following.map((edit) => edit.id),
+    )),
+  ];
+  // One notice stands for the whole series.
+  let hasReportedConflict = false;
+  for (const { id, seenUpdatedAt, ...times } of edits) {
+    const occurrence = occurrences.find((candidate) => candidate.id === id);
+    if (!occurrence) continue;
+    const fields = { ...details, ...times };
     await editOccurrence(write, occurrence, fields);
-    if (occurrence.id === id && seenUpdatedAt)
-      await reportReplacedEdit(write, occurrence, fields, seenUpdatedAt);
+    if (seenUpdatedAt)
+      hasReportedConflict ||= await reportReplacedEdit(write, occurrence, fields, seenUpdatedAt);
   }
 }
 
