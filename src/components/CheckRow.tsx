@@ -6,9 +6,9 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { playHaptic } from '../services/haptics';
 import { spacing, touchTarget, useColors } from '../theme';
 import { AppText } from './AppText';
-import { Emoji } from './Emoji';
 import { FieldError } from './form/FieldError';
 import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { Column, Row } from './Layout';
 import { SyncBadge } from './SyncBadge';
 
@@ -69,7 +69,7 @@ export function CheckRow({
             {recordId ? <SyncBadge recordId={recordId} /> : null}
             <FieldError text={toggle.errorText} />
           </Column>
-          {emoji ? <Emoji symbol={emoji} size={28} /> : null}
+          {emoji ? <IconTile emoji={emoji} /> : null}
         </Row>
       }
     />

@@ -55,7 +55,7 @@ export function MoodGrid({ range, checkins }: { range: DateRange; checkins: Mood
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   cell: { width: '14.28%', alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radii.control },
   today: { backgroundColor: colors.selected },
   noCheckin: {

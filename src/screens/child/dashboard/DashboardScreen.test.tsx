@@ -7,7 +7,13 @@ import {
   buildRoutineCard,
 } from '../../../../test/childFactories';
 import { renderChildDevice } from '../../../../test/childSteps';
-import { buildFamilyRecords, buildOverride, buildPattern, proposedBySam } from '../../../../test/factories';
+import {
+  buildFamilyRecords,
+  buildOverride,
+  buildPattern,
+  NOW,
+  proposedBySam,
+} from '../../../../test/factories';
 import { advanceTime, fill, press } from '../../../../test/renderApp';
 
 const CHECKED_IN_TEXT = 'Already checked in today — see you tomorrow';
@@ -124,6 +130,31 @@ describe('the mood check-in', () => {
     await press('Very sad');
     await press(CONFIRM_TITLE);
     expect(screen.getByText(/Talking to a grown-up you trust/)).toBeOnTheScreen();
+  });
+
+  it('keeps the typed words when another face is picked', async () => {
+    await renderChildDevice();
+    await press('Good');
+    await fill('Add some words, if you like', 'We made pancakes');
+    await press('Pick another face');
+    await press('Great');
+    expect(screen.getByDisplayValue('We made pancakes')).toBeOnTheScreen();
+  });
+
+  it("sends the next day's check-in without the previous words", async () => {
+    const responders = { 'POST /moods': () => ({ data: { revision: 2, serverTime: NOW } }) };
+    const { requests } = await renderChildDevice({ responders });
+    await press('Good');
+    await fill('Add some words, if you like', 'We made pancakes');
+    await press(CONFIRM_TITLE);
+    jest.setSystemTime(new Date('2027-01-10T09:00:00Z'));
+    await advanceTime(60_000);
+    await press('Great');
+    await press(CONFIRM_TITLE);
+    expect(requests.findLast(({ route }) => route === 'POST /moods').body).toMatchObject({
+      date: '2027-01-10',
+      note: '',
+    });
   });
 
   it('refuses 141 characters', async () => {

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
-import { BottomSheet } from '../../../components/BottomSheet';
 import { Emoji } from '../../../components/Emoji';
 import { Row } from '../../../components/Layout';
 import { SyncBadge } from '../../../components/SyncBadge';
@@ -20,7 +19,7 @@ import { useFormatter } from '../../../hooks/useFamilyTime';
 import { createThemedStyles, radii, spacing, touchTarget } from '../../../theme';
 import { useChildViewer } from '../childContext';
 import { ChildCard, ChildCardTitle } from './ChildCard';
-import { MoodForm } from './MoodForm';
+import { MoodSheet } from './MoodSheet';
 import { ReadAloudButton } from './ReadAloudButton';
 
 const QUESTION = 'How do you feel today?';
@@ -71,13 +70,10 @@ function MoodReply({ checkin }: { checkin: MoodCheckin }): ReactElement {
 export function MoodCard(): ReactElement {
   const checkin = findMood(useRecords('moods'), useChildViewer().child.id, useFormatter().today);
   const [face, setFace] = useState<MoodFace>();
-  const close = (): void => setFace(undefined);
   return (
     <ChildCard>
       {checkin ? <MoodReply checkin={checkin} /> : <MoodPrompt onChoose={setFace} />}
-      <BottomSheet isVisible={face !== undefined} title="Is this how you feel?" onClose={close}>
-        {face && <MoodForm face={face} onClose={close} />}
-      </BottomSheet>
+      <MoodSheet face={face} onClose={() => setFace(undefined)} />
     </ChildCard>
   );
 }

@@ -8,13 +8,16 @@ import { Column } from '../../../components/Layout';
 import { describeCurrentHome, getHomeName, NO_SCHEDULE_HINT } from '../../../domain/child/childText';
 import type { CustodyStatus } from '../../../domain/custody/custodyStatus';
 import { usePeople } from '../../../hooks/useFamily';
-import { getParentGradient, radii, spacing, useColors } from '../../../theme';
+import { getParentGradient, radii, spacing, typography, useColors } from '../../../theme';
 import { useChildViewer } from '../childContext';
 import { NextHome } from './NextHome';
 import { ReadAloudButton } from './ReadAloudButton';
 
 const MAX_HOUSE_SIZE = 172;
-const LONG_NAME_LENGTH = 10;
+// The mean width of a letter of the large text, and the share of the window that the house leaves to it.
+const LETTER_WIDTH = typography.figure.fontSize * 0.6;
+const TEXT_WIDTH_SHARE = 0.48;
+const MAX_FONT_SCALE = 1.3;
 const stars = [
   ['60%', '13%'],
   ['70%', '25%'],
@@ -34,12 +37,15 @@ export function TonightHero({
   const colors = useColors();
   const people = usePeople();
   const { isOlder } = useChildViewer();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const parent = status.tonightParentId ? people.getParent(status.tonightParentId) : undefined;
   const homeName = parent ? getHomeName(people, parent.id) : '';
   const currentHomeText = describeCurrentHome(status, people);
-  const isCompact = isOlder || homeName.length > LONG_NAME_LENGTH;
+  const nameWidth = homeName.length * LETTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const isCompact = isOlder || nameWidth > width * TEXT_WIDTH_SHARE;
   const houseSize = Math.min(MAX_HOUSE_SIZE, width * (isCompact ? 0.27 : 0.44));
+  // The large text may reach over the slope of the roof.
+  const textInset = isCompact ? houseSize + spacing.md : houseSize * 0.8;
 
   return (
     <View style={[styles.card, isOlder && styles.calmCard]}>
@@ -67,7 +73,7 @@ export function TonightHero({
             <House size={houseSize} color={parent.color} isOnColor />
           </View>
         )}
-        <Column style={[styles.content, { paddingRight: parent ? houseSize * 0.8 : spacing.xxxl * 2 }]}>
+        <Column style={[styles.content, { paddingRight: parent ? textInset : spacing.xxxl * 2 }]}>
           <Column gap="none" accessible>
             {currentHomeText && (
               <AppText variant="rowTitle" color="onDark" style={styles.currentHome}>
@@ -79,13 +85,13 @@ export function TonightHero({
                 role="heading"
                 color="onDark"
                 variant={isOlder ? 'rowTitle' : 'childBody'}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 Tonight you’re at{'\n'}
                 <AppText
                   variant={isCompact ? 'childTitle' : 'figure'}
                   color="onDark"
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
                 >
                   {homeName} house
                 </AppText>

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { fieldLimits } from '../../../api/generated/fieldLimits';
 import { AppText } from '../../../components/AppText';
+import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Emoji } from '../../../components/Emoji';
 import { FormTextField } from '../../../components/form/FormTextField';
@@ -15,22 +16,36 @@ import { useFormatter } from '../../../hooks/useFamilyTime';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { playHaptic } from '../../../services/haptics';
 import { createMood } from '../../../store/childMode/moodMutations';
+import { touchTarget } from '../../../theme';
 import { useChildViewer } from '../childContext';
 
-/** Confirms the face, since a check-in cannot be changed. */
-export function MoodForm({ face, onClose }: { face: MoodFace; onClose(): void }): ReactElement {
+interface MoodSheetProps {
+  /** The sheet is closed without one. */
+  face: MoodFace | undefined;
+  onClose(): void;
+}
+
+/** Confirms the face, since a check-in cannot be changed. Typed words are kept until they are sent. */
+export function MoodSheet({ face, onClose }: MoodSheetProps): ReactElement | null {
   const scope = useFamilyScope();
+  const people = usePeople();
   const { child } = useChildViewer();
   const { today } = useFormatter();
   const form = useForm({ defaultValues: { note: '' } });
+  const { isSubmitSuccessful } = form.formState;
   const send = useSubmit(form, async ({ note }) => {
+    if (!face) return;
     await createMood(scope, { childId: child.id, date: today, mood: face.mood, note: note.trim() });
     playHaptic('success');
     onClose();
   });
+  useEffect(() => {
+    if (isSubmitSuccessful) form.reset();
+  }, [isSubmitSuccessful, form]);
 
+  if (!face) return null;
   return (
-    <>
+    <BottomSheet isVisible title="Is this how you feel?" onClose={onClose}>
       <Column gap="none" style={styles.face}>
         <Emoji symbol={face.emoji} size={80} />
         <AppText variant="heading">{face.name}</AppText>
@@ -39,21 +54,35 @@ export function MoodForm({ face, onClose }: { face: MoodFace; onClose(): void })
         control={form.control}
         name="note"
         label="Add some words, if you like"
-        hint={describeMoodReaders(usePeople())}
+        hint={describeMoodReaders(people)}
         limits={fieldLimits.createMood.note}
         multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
-      <SubmitButton
-        control={form.control}
-        title="Yes, that’s how I feel"
-        icon="checkmark-circle"
-        onPress={send}
-      />
-      <Button title="Pick another face" icon="arrow-undo" variant="secondary" onPress={onClose} />
-    </>
+      <Column style={styles.button}>
+        <SubmitButton
+          control={form.control}
+          title="Yes, that’s how I feel"
+          icon="checkmark-circle"
+          isFlexible
+          onPress={send}
+        />
+      </Column>
+      <Column style={styles.button}>
+        <Button
+          title="Pick another face"
+          icon="arrow-undo"
+          variant="secondary"
+          isFlexible
+          onPress={onClose}
+        />
+      </Column>
+    </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ face: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  face: { alignItems: 'center' },
+  button: { minHeight: touchTarget.child },
+});
