@@ -7,7 +7,8 @@ import { createTemporaryDatabase, dropDatabase } from './database.js';
 import { startDevServer } from './startDevServer.js';
 
 const previewDirectory = path.resolve(process.argv[2] as string);
-const databaseUrl = await createTemporaryDatabase();
+const sharedDatabaseUrl = process.argv[3];
+const databaseUrl = sharedDatabaseUrl || (await createTemporaryDatabase());
 const fileDirectory = await mkdtemp(path.join(tmpdir(), 'twinporch-'));
 
 function extendApp(app: Express): void {
@@ -30,6 +31,7 @@ const server = await startDevServer({
 process.send?.({ url: server.url, databaseUrl });
 process.once('disconnect', async () => {
   await server.stop();
-  await Promise.all([dropDatabase(databaseUrl), rm(fileDirectory, { recursive: true })]);
+  await rm(fileDirectory, { recursive: true });
+  if (!sharedDatabaseUrl) await dropDatabase(databaseUrl);
   process.exit();
 });

@@ -39,6 +39,8 @@ export async function startDevServer({
     PORT: '0',
     SMTP_URL: mailCapture.smtpUrl,
     MAIL_FROM: 'Twinporch <no-reply@twinporch.example>',
+    CONTACT_EMAIL: 'privacy@twinporch.example',
+    REQUESTS_PER_MINUTE: '100000000',
     LOG_LEVEL: 'error',
     ATTEMPTS_PER_ADDRESS: '100000',
     ...environment,

@@ -206,6 +206,8 @@ CREATE TABLE "families" (
 	"name" text NOT NULL,
 	"currency" text NOT NULL,
 	"timezone" text NOT NULL,
+	"proposed_timezone" text,
+	"timezone_proposed_by" uuid,
 	"parent_ids" uuid[] NOT NULL,
 	"has_second_parent_joined" boolean DEFAULT false NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
@@ -221,6 +223,16 @@ CREATE TABLE "invites" (
 	"created_by" uuid NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"used_by" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid,
+	"parent_id" uuid,
+	"status" text NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"purge_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -298,7 +310,9 @@ CREATE TABLE "parents" (
 	"push_enabled" boolean DEFAULT true NOT NULL,
 	"email_enabled" boolean DEFAULT true NOT NULL,
 	"muted_topics" text[] DEFAULT '{}' NOT NULL,
-	"joined_at" timestamp (3) with time zone
+	"joined_at" timestamp (3) with time zone,
+	"invited_by" uuid,
+	"purge_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -422,6 +436,7 @@ ALTER TABLE "events" ADD CONSTRAINT "events_family_id_families_id_fk" FOREIGN KE
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moods" ADD CONSTRAINT "moods_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moods" ADD CONSTRAINT "moods_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -1,3 +1,6 @@
+// A timeout, a proxy that dropped TLS, and a rate limit say nothing about the request itself.
+const RETRY_STATUSES = [408, 421, 429];
+
 /** A failed request. `status` is null when no answer came from our server. */
 export class ApiError extends Error {
   constructor(
@@ -13,11 +16,7 @@ export class ApiError extends Error {
   get isRefusal(): boolean {
     const isAccessError = this.status === 401 || this.code === 'access_revoked';
     return (
-      this.status !== null &&
-      this.status < 500 &&
-      this.status !== 408 &&
-      this.status !== 429 &&
-      !isAccessError
+      this.status !== null && this.status < 500 && !RETRY_STATUSES.includes(this.status) && !isAccessError
     );
   }
 }

@@ -10,16 +10,19 @@ import { expensesFeature } from './expenses/index.js';
 import { familiesFeature } from './families/index.js';
 import type { Feature } from './feature.js';
 import { invitesFeature } from './invites/index.js';
+import { createLeavingFeature } from './leaving/index.js';
 import { messagesFeature } from './messages/index.js';
 import { moodsFeature } from './moods/index.js';
 import { notificationsFeature } from './notifications/index.js';
+import { operationsFeature } from './operations/index.js';
 import { packingFeature } from './packing/index.js';
 import { parentsFeature } from './parents/index.js';
 import { photosFeature } from './photos/index.js';
+import { createPrivacyFeature } from './privacy/index.js';
 import { remindersFeature } from './reminders/index.js';
 import { routinesFeature } from './routines/index.js';
 
-const features: Feature[] = [
+const recordFeatures: Feature[] = [
   accountsFeature,
   familiesFeature,
   parentsFeature,
@@ -39,7 +42,13 @@ const features: Feature[] = [
   notificationsFeature,
 ];
 
-const recordTypes = features.flatMap((feature) => feature.recordTypes ?? []);
+const recordTypes = recordFeatures.flatMap((feature) => feature.recordTypes ?? []);
+const features = [
+  ...recordFeatures,
+  createLeavingFeature(recordFeatures),
+  createPrivacyFeature(recordTypes),
+  operationsFeature,
+];
 
 export const routes = [
   defineSyncRoute(recordTypes),

@@ -1,6 +1,6 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { ErrorRequestHandler } from 'express';
 import type { AppContext } from '../context.js';
+import { toLoggableError } from '../db/safeError.js';
 import { ApiError } from './errors.js';
 
 /** Maps any thrown value to a response, and logs it if the server is at fault. */
@@ -13,16 +13,16 @@ export function toApiError({ logger }: AppContext, error: unknown): ApiError {
   if (status >= 400 && status < 500)
     return new ApiError(status, 'malformed_request', `Cannot parse the request: ${message}`);
 
-  // A DrizzleQueryError's own message lists the query parameters, which hold personal text.
-  const cause = (error instanceof DrizzleQueryError ? error.cause : error) as Error;
-  logger.error({ stack: cause.stack }, 'request failed');
+  logger.error({ stack: toLoggableError(error).stack }, 'request failed');
   return new ApiError(500, 'internal_error', 'The request failed on the server');
 }
 
 export function createErrorHandler(context: AppContext): ErrorRequestHandler {
-  return (error, _request, response, next) => {
-    if (response.headersSent) return next(error);
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express recognizes an error handler by its 4 parameters
+  return (error, _request, response, _next) => {
     const { status, body } = toApiError(context, error);
-    response.status(status).json(body);
+    // Ending the connection is the only way to tell the client that a streamed response is incomplete.
+    if (response.headersSent) response.destroy();
+    else response.status(status).json(body);
   };
 }

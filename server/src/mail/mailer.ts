@@ -16,7 +16,12 @@ export function createSmtpMailer(config: Config): Mailer {
   const transport = createTransport(config.SMTP_URL);
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from: config.MAIL_FROM });
+      // An SMTP error's own message can quote the recipient, and it would be logged and stored with the job.
+      await transport
+        .sendMail({ ...mail, from: config.MAIL_FROM })
+        .catch(({ code, responseCode = '' }) =>
+          Promise.reject(new Error(`SMTP_URL refused the mail: ${code} ${responseCode}`)),
+        );
     },
   };
 }

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage, Server } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { TLSSocket } from 'node:tls';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { WebSocketServer, type WebSocket } from 'ws';
+import { isTlsRequired } from '../config.js';
 import type { AppContext } from '../context.js';
 import type { Route } from '../http/route.js';
 import type { Reader } from '../sync/audience.js';
@@ -12,6 +15,8 @@ import { redeemSocketTicket } from './tickets.js';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const MAX_FRAME_BYTES = 32 * 1024;
+const FRAMES_PER_MINUTE = 600;
+const CLOSE_POLICY_VIOLATION = 1008;
 
 export async function startSocketServer(
   context: AppContext,
@@ -19,6 +24,7 @@ export async function startSocketServer(
   routes: Route[],
 ): Promise<{ stop(): Promise<void> }> {
   const socketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
+  const frameLimiter = new RateLimiterMemory({ points: FRAMES_PER_MINUTE, duration: 60 });
   const registry = new ConnectionRegistry(context);
   const unsubscribe = await subscribeToNotices(context, {
     onNotice: (notice) => registry.handleNotice(notice),
@@ -32,7 +38,13 @@ export async function startSocketServer(
     // Chaining keeps one socket's commands in order.
     let lastCommand = Promise.resolve();
     socket.on('message', (data) => {
-      lastCommand = lastCommand.then(() => handleCommandFrame(context, routes, connection, data.toString()));
+      frameLimiter.consume(sessionId).then(
+        () =>
+          (lastCommand = lastCommand.then(() =>
+            handleCommandFrame(context, routes, connection, data.toString()),
+          )),
+        () => socket.close(CLOSE_POLICY_VIOLATION),
+      );
     });
     socket.on('error', (error) => context.logger.debug({ reason: error.message }, 'socket closed'));
     void publishNotice(context, {
@@ -44,9 +56,12 @@ export async function startSocketServer(
   }
 
   async function handleUpgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
+    const isProxied =
+      context.config.TRUST_PROXY !== undefined && request.headers['x-forwarded-proto'] === 'https';
+    const isEncrypted = stream instanceof TLSSocket || isProxied;
     const url = new URL(request.url ?? '', context.config.PUBLIC_URL);
     const session =
-      url.pathname === '/ws'
+      url.pathname === '/ws' && (isEncrypted || !isTlsRequired(context.config))
         ? await redeemSocketTicket(context, url.searchParams.get('token') ?? '')
         : undefined;
     const reader = session?.reader;

@@ -50,6 +50,19 @@ export async function findRecords<TTable extends RecordTable>(
   return rows as Row<TTable>[];
 }
 
+/** Regardless of audience, for what the server does by itself. */
+export async function findFamilyRecords<TTable extends RecordTable>(
+  { db, family }: FamilyWrite,
+  { table }: RecordType<TTable>,
+  condition?: SQL,
+): Promise<Row<TTable>[]> {
+  const rows = await db
+    .select()
+    .from(table as PgTable)
+    .where(and(eq(table.familyId, family.id), condition));
+  return rows as Row<TTable>[];
+}
+
 /** A record outside the reader's audience gives the same 404 as one that does not exist. */
 export async function getRecord<TTable extends RecordTable>(
   scope: ReadScope,

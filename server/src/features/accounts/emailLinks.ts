@@ -27,7 +27,8 @@ export const sendEmailLinkJob: Job<{ accountId: string; purpose: Purpose }> = {
   name: 'send_email_link',
   async run({ db, clock, config, mailer }, { accountId, purpose }) {
     const [account] = await db.select().from(accounts).where(eq(accounts.id, accountId));
-    if (!account) return;
+    // A closed account keeps its row until the purge, without an address.
+    if (!account?.email.includes('@')) return;
 
     const { path, lifetimeMinutes, subject, introduction } = links[purpose];
     const token = createToken();

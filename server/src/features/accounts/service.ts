@@ -50,14 +50,23 @@ export async function signUp(
   return startSession(context, { accountId: account.id, deviceName });
 }
 
-export async function signIn(
+export async function authenticateAccount(
   context: AppContext,
-  { email, password, deviceName }: Credentials,
-): Promise<SignInResponse> {
+  email: string,
+  password: string,
+): Promise<AccountRow> {
   const account = await findAccountByEmail(context, email);
   if (!(await isPasswordCorrect(account, password)) || !account) {
     throw new ApiError(401, 'wrong_credentials', 'email and password match no account');
   }
+  return account;
+}
+
+export async function signIn(
+  context: AppContext,
+  { email, password, deviceName }: Credentials,
+): Promise<SignInResponse> {
+  const account = await authenticateAccount(context, email, password);
   return startSession(context, { accountId: account.id, deviceName });
 }
 

@@ -21,5 +21,5 @@ export const childType = defineRecordType({
   schema: childSchema,
   getReaderSchema: (_child, reader) => (reader.role === 'parent' ? childSchema : ownProfileSchema),
   getAudience: (child) => [ALL_PARENTS, child.id],
-  isActivity: () => true,
+  isActivity: (action) => action !== 'purged',
 });

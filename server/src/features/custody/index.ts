@@ -11,6 +11,7 @@ import {
   overrideInputSchema,
   patternInputSchema,
 } from './inputSchemas.js';
+import { removeChildFromSchedule } from './membership.js';
 import { overrideKind, proposeOverrides } from './overrides.js';
 import { patternKind, proposePattern } from './patterns.js';
 import { decideProposal, type ProposalKind } from './proposals.js';
@@ -34,6 +35,7 @@ function defineProposalRoutes(kind: ProposalKind, path: string, singularName: st
 
 export const custodyFeature: Feature = {
   recordTypes: [patternKind.type, overrideKind.type, holidayRuleKind.type],
+  purgeChild: removeChildFromSchedule,
   routes: [
     ...defineProposalRoutes(patternKind, '/patterns', 'Pattern'),
     ...defineProposalRoutes(overrideKind, '/overrides', 'Override'),

@@ -49,7 +49,7 @@ function defineProposalType<TTable extends ProposalTable>(
     getReaderSchema: (_row, reader) => (reader.role === 'parent' ? schema : childSchema),
     getAudience: ({ status, childIds }) =>
       status === 'accepted' ? [ALL_PARENTS, ...childIds] : [ALL_PARENTS],
-    isActivity: () => true,
+    isActivity: (action) => action !== 'purged',
   };
 }
 

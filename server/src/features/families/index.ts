@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, currencySchema, idSchema, timezoneSchema } from '../../http/fields.js';
+import { idSchema, timezoneSchema } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
 import { defineReadRoutes } from '../../sync/readRoutes.js';
 import { identitySchema } from '../accounts/schemas.js';
@@ -8,6 +8,7 @@ import type { Feature } from '../feature.js';
 import { colorSchema, profileFields } from '../parents/schemas.js';
 import { familyType } from './recordType.js';
 import { createFamily } from './service.js';
+import { familyFields, familySettingsRoutes } from './settingsRoutes.js';
 
 const createFamilyRoute = defineRoute({
   operationId: 'createFamily',
@@ -17,8 +18,7 @@ const createFamilyRoute = defineRoute({
   access: 'account',
   body: z.object({
     id: idSchema,
-    name: createTextSchema(1, 60),
-    currency: currencySchema,
+    ...familyFields,
     timezone: timezoneSchema,
     color: colorSchema,
     ...profileFields,
@@ -34,6 +34,7 @@ export const familiesFeature: Feature = {
   recordTypes: [familyType],
   routes: [
     createFamilyRoute,
+    ...familySettingsRoutes,
     ...defineReadRoutes(familyType, { path: '/families', singularName: 'Family', access: 'parent' }),
   ],
 };

@@ -13,6 +13,8 @@ export const families = pgTable('families', {
   name: text().notNull(),
   currency: text().notNull(),
   timezone: text().notNull(),
+  proposedTimezone: text(),
+  timezoneProposedBy: uuid(),
   /** Always two. A placeholder, or a parent who left, keeps its entry until someone joins. */
   parentIds: uuid().array().notNull(),
   hasSecondParentJoined: boolean().notNull().default(false),

@@ -6,6 +6,7 @@ import { publishNotice } from '../../realtime/notices.js';
 import { runFamilyWrite, type FamilyWrite } from '../../sync/familyWrite.js';
 import { insertRecord, updateRecord } from '../../sync/records.js';
 import { accounts } from '../accounts/tables.js';
+import { endFutureNights } from '../custody/membership.js';
 import { familyType } from '../families/recordType.js';
 import { createAlreadyInFamilyError } from '../families/service.js';
 import { families } from '../families/tables.js';
@@ -55,11 +56,13 @@ async function addParent(
     nameForChildren: input.nameForChildren || input.displayName,
     timezone: input.timezone ?? write.family.timezone,
     color: row && row.color !== inviter.color ? row.color : getPairedColor(inviter.color),
-    joinedAt: row?.joinedAt ?? write.now,
+    ...(!row?.joinedAt && { joinedAt: write.now, invitedBy: inviter.id }),
   };
   const parent = row
     ? await updateRecord(write, parentType, row, fields)
     : await insertRecord(write, parentType, { ...fields, id: randomUUID() });
+  const replacedId = write.family.parentIds.find((id) => id !== inviter.id && id !== parent.id);
+  if (replacedId) await endFutureNights(write, replacedId, inviter.id);
   await updateRecord(write, familyType, write.family, {
     parentIds: [inviter.id, parent.id],
     hasSecondParentJoined: true,

@@ -20,6 +20,8 @@ export const sharedParentSchema = z.object({
   nameForChildren: z.string(),
   color: colorSchema,
   joinedAt: z.string().nullable(),
+  invitedBy: z.string().nullable(),
+  purgeAt: z.string().nullable(),
 });
 
 /** The optional fields reach only the parent that they describe. */

@@ -31,6 +31,10 @@ export const parents = pgTable(
     mutedTopics: text({ enum: NOTIFICATION_TOPICS }).array().notNull().default([]),
     /** The first time that the account joined. */
     joinedAt: instant(),
+    /** The parent whose invite led to that first join, and who may undo it. */
+    invitedBy: uuid(),
+    /** Set while a deletion request waits for its purge. */
+    purgeAt: instant(),
   },
   (table) => [
     index().on(table.familyId),
