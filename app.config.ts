@@ -11,15 +11,43 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './src/assets/icon.png',
-  ios: { bundleIdentifier: 'app.twinporch' },
+  ios: {
+    bundleIdentifier: 'app.twinporch',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+  },
   android: {
     package: 'app.twinporch',
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './src/assets/adaptive-icon.png', backgroundColor: NAVY },
+    // Without it, Android 12 and later may deliver a reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // The project template and some modules declare these; the app uses none of them.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+    ],
   },
   plugins: [
     ['expo-splash-screen', { image: './src/assets/splash-icon.png', imageWidth: 200, backgroundColor: NAVY }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Twinporch uses the photos that you choose for the family album and for receipts.',
+        cameraPermission: 'Twinporch uses the camera to take photos for the family album and of receipts.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Twinporch keeps a calendar of custody nights and family events on this phone.',
+        remindersPermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './src/assets/notification-icon.png', color: NAVY }],
+    'expo-background-task',
     'expo-localization',
     '@react-native-community/datetimepicker',
   ],

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PlatformServices } from '../src/services/PlatformServices';
 import { britishLocale } from './factories';
 import { MemoryStorage } from './MemoryStorage';
+import { createTestFileService } from './services/createTestFileService';
 import { createTestNotificationService } from './services/createTestNotificationService';
 import { createTestPhotoService } from './services/createTestPhotoService';
 import { createTestSpeechService } from './services/createTestSpeechService';
@@ -23,6 +24,7 @@ export function createTestServices(): PlatformServices {
     getLocale: () => britishLocale,
     shareText: jest.fn(async () => undefined),
     openSystemSettings: jest.fn(async () => undefined),
+    files: createTestFileService(),
     notifications: createTestNotificationService(),
     photos: createTestPhotoService(),
     speech: createTestSpeechService(),

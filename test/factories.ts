@@ -84,7 +84,7 @@ export function buildSchedule(records = {}) {
 
 /** Alex (A) and Sam (B) with Mia and Leo. */
 export function buildFamilyRecords() {
-  const parent = { status: 'active', joinedAt: '2026-01-01T00:00:00.000Z' };
+  const parent = { status: 'active', joinedAt: '2026-01-01T00:00:00.000Z', invitedBy: null, purgeAt: null };
   const ownSettings = { timezone: 'Europe/London', pushEnabled: true, emailEnabled: true, mutedTopics: [] };
   return {
     families: [

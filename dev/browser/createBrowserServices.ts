@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PlatformServices } from '../../src/services/PlatformServices';
 import { BrowserTimeInput } from './BrowserTimeInput';
+import { createBrowserFileService } from './createBrowserFileService';
 import { createBrowserNotificationService } from './createBrowserNotificationService';
 import { createBrowserPhotoService } from './createBrowserPhotoService';
 import { createBrowserSpeechService } from './createBrowserSpeechService';
@@ -31,6 +32,7 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     getLocale: getBrowserLocale,
     shareText: (text) => navigator.clipboard.writeText(text),
     openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+    files: createBrowserFileService(),
     notifications: createBrowserNotificationService(),
     photos: createBrowserPhotoService(),
     speech: createBrowserSpeechService(),

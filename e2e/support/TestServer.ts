@@ -1,4 +1,4 @@
-import { fork } from 'node:child_process';
+import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { ApiClient } from '../../server/dev/apiClient';
@@ -12,13 +12,14 @@ export class TestServer {
   private constructor(
     readonly url: string,
     readonly databaseUrl: string,
-    readonly stop: () => Promise<unknown>,
+    private readonly child: ChildProcess,
   ) {
     this.control = new ApiClient(url);
   }
 
-  static async start() {
-    const child = fork('dev/e2eMain.ts', [path.join(repositoryRoot, 'dev/dist')], {
+  /** With `sharedDatabaseUrl`, it uses that database and leaves it in place. */
+  static async start(sharedDatabaseUrl = '') {
+    const child = fork('dev/e2eMain.ts', [path.join(repositoryRoot, 'dev/dist'), sharedDatabaseUrl], {
       cwd: path.join(repositoryRoot, 'server'),
       execArgv: ['--import', 'tsx'],
     });
@@ -27,10 +28,20 @@ export class TestServer {
       once(child, 'message'),
       exit.then(() => Promise.reject(new Error('The server exited during start-up'))),
     ]);
-    return new TestServer(url, databaseUrl, () => {
-      child.disconnect();
-      return exit;
-    });
+    return new TestServer(url, databaseUrl, child);
+  }
+
+  get hasExited() {
+    return this.child.exitCode !== null || this.child.signalCode !== null;
+  }
+
+  async stop() {
+    this.child.disconnect();
+    await once(this.child, 'exit');
+  }
+
+  kill() {
+    this.child.kill('SIGKILL');
   }
 
   async getNow() {

@@ -3,8 +3,15 @@ import type { ReactElement } from 'react';
 import { JoinFamilyScreen } from '../screens/family/JoinFamilyScreen';
 import { CreateFamilyScreen } from '../screens/onboarding/CreateFamilyScreen';
 import { FamilySetupScreen } from '../screens/onboarding/FamilySetupScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { NavigationRoot } from './NavigationRoot';
-import type { OnboardingParamList } from './types';
+
+export type OnboardingParamList = {
+  FamilySetup: undefined;
+  CreateFamily: undefined;
+  JoinFamily: undefined;
+  DeleteAccount: undefined;
+};
 
 const Stack = createNativeStackNavigator<OnboardingParamList>();
 
@@ -15,6 +22,7 @@ export function OnboardingNavigator(): ReactElement {
         <Stack.Screen name="FamilySetup" component={FamilySetupScreen} />
         <Stack.Screen name="CreateFamily" component={CreateFamilyScreen} />
         <Stack.Screen name="JoinFamily" component={JoinFamilyScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
     </NavigationRoot>
   );

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { DeviceLocale } from '../domain/formatter';
+import type { FileService } from './files/FileService';
 import type { NotificationService } from './notifications/NotificationService';
 import type { PhotoService } from './photos/PhotoService';
 import type { SpeechService } from './speech/SpeechService';
@@ -40,6 +41,7 @@ export interface PlatformServices {
   getLocale(): DeviceLocale;
   shareText(text: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  files: FileService;
   notifications: NotificationService;
   photos: PhotoService;
   speech: SpeechService;

@@ -125,7 +125,10 @@ export class FamilySession {
   /** Stops all work and removes the family from this device. One module's failure does not spare the rest. */
   async wipe(): Promise<void> {
     this.stop();
-    await Promise.allSettled(this.listModules().map((module) => module.wipe?.()));
+    await Promise.allSettled([
+      this.scope.services.files.clear(),
+      ...this.listModules().map((module) => module.wipe?.()),
+    ]);
     await this.scope.storage.wipe();
   }
 

@@ -7,6 +7,10 @@ export const accountErrorTexts = {
   unauthenticated: 'Please sign in again. Any changes waiting to sync have been kept.',
   access_revoked:
     'This phone no longer has access to the family, so its copy of your records has been removed.',
+  left_family: 'You have left the family. You can start another, or join with a new code.',
+  deletion_requested: 'Your account is closed. Your data will be erased in 14 days.',
+  color_taken: 'Your co-parent has that colour. Choose another.',
+  undo_not_available: 'A join can only be undone within 24 hours.',
   invite_not_valid: 'Invite not valid',
   own_invite: 'This is your own invite. Send it to your co-parent.',
   already_in_family: "You're already in a family.",

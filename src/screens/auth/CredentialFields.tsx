@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { fieldLimits } from '../../api/generated/fieldLimits';
 import { FormTextField } from '../../components/form/FormTextField';
-import { validateEmail, validateLength } from '../../domain/validation';
+import { PasswordField } from '../../components/form/PasswordField';
+import { validateEmail } from '../../domain/validation';
 
 export interface CredentialValues {
   email: string;
@@ -16,7 +16,6 @@ interface CredentialFieldsProps {
 }
 
 export function CredentialFields({ form, isNewAccount, onSubmit }: CredentialFieldsProps): ReactElement {
-  const passwordLimits = fieldLimits[isNewAccount ? 'signUp' : 'signIn'].password;
   return (
     <>
       <FormTextField
@@ -35,17 +34,12 @@ export function CredentialFields({ form, isNewAccount, onSubmit }: CredentialFie
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <PasswordField
         control={form.control}
         name="password"
         label="Password"
-        icon="lock-closed-outline"
-        isSecret
-        hint={isNewAccount ? `At least ${passwordLimits.minLength} characters.` : undefined}
-        validate={(text) => validateLength(text, passwordLimits)}
-        autoComplete={isNewAccount ? 'new-password' : 'current-password'}
-        returnKeyType="go"
-        onSubmitEditing={onSubmit}
+        isNew={isNewAccount}
+        onSubmit={onSubmit}
       />
     </>
   );

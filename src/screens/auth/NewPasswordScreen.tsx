@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { fieldLimits } from '../../api/generated/fieldLimits';
 import { AppText } from '../../components/AppText';
-import { FormTextField } from '../../components/form/FormTextField';
+import { PasswordField } from '../../components/form/PasswordField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { validateLength } from '../../domain/validation';
 import { useSession, useSessionController } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 
@@ -22,17 +20,7 @@ export function NewPasswordScreen(): ReactElement {
         Your address is now confirmed. To be sure that only you can get in, we’ve signed out other devices and
         cleared the old password.
       </AppText>
-      <FormTextField
-        control={form.control}
-        name="newPassword"
-        label="New password"
-        icon="lock-closed-outline"
-        isSecret
-        validate={(text) => validateLength(text, fieldLimits.setPassword.newPassword)}
-        autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={save}
-      />
+      <PasswordField control={form.control} name="newPassword" label="New password" isNew onSubmit={save} />
       <SubmitButton control={form.control} title="Save password" onPress={save} />
     </Screen>
   );

@@ -20,6 +20,7 @@ import { MAX_CHILD_COUNT } from './ChildFields';
 import { DeletedChildren } from './DeletedChildren';
 import { InviteRow } from './InviteRow';
 import { NoChildrenState } from './NoChildrenState';
+import { UndoJoinCard } from './UndoJoinCard';
 
 export function FamilyScreen(): ReactElement {
   const navigation = useParentNavigation();
@@ -80,6 +81,7 @@ export function FamilyScreen(): ReactElement {
           ))}
         {!hasCoParent && <InviteRow />}
       </RowGroup>
+      <UndoJoinCard />
     </Screen>
   );
 }

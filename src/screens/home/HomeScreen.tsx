@@ -8,12 +8,14 @@ import { OpenProposals } from '../custody/proposal/OpenProposals';
 import { TodayEvents } from '../events/TodayEvents';
 import { BalanceTile } from '../expenses/BalanceTile';
 import { DeletedChildren } from '../family/DeletedChildren';
+import { FormerParentNotices } from '../family/FormerParentNotices';
 import { InviteRow } from '../family/InviteRow';
 import { UnreadTile } from '../messages/UnreadTile';
 import { TodayMoodsTile } from '../moods/TodayMoodsTile';
 import { NextPackingTile } from '../packing/NextPackingTile';
 import { DueReminders } from '../reminders/DueReminders';
 import { TodayRoutines } from '../routines/TodayRoutines';
+import { TimezoneProposalCard } from '../settings/TimezoneProposalCard';
 import { HomeHeader } from './HomeHeader';
 
 export function HomeScreen(): ReactElement {
@@ -21,7 +23,9 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen header={<HomeHeader />} isHeaderScrolling>
       <DeletedChildren isByCoParentOnly />
+      <FormerParentNotices />
       <NoScheduleCard />
+      <TimezoneProposalCard />
       <OpenProposals />
       {!hasCoParent && (
         <RowGroup>

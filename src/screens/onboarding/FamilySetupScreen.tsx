@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSessionController } from '../../hooks/useSession';
-import type { OnboardingParamList } from '../../navigation/types';
+import type { OnboardingParamList } from '../../navigation/OnboardingNavigator';
 import { SessionNotice } from '../auth/SessionNotice';
 
 export function FamilySetupScreen({
@@ -36,6 +36,11 @@ export function FamilySetupScreen({
         />
       </RowGroup>
       <Button title="Sign out" variant="text" onPress={() => void session.signOut()} />
+      <Button
+        title="Delete my data"
+        variant="dangerText"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </Screen>
   );
 }

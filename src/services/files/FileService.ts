@@ -1,0 +1,16 @@
+export interface FileDescription {
+  name: string;
+  mimeType: string;
+}
+
+/** Hands files to the system's share sheet. Each is written to a temporary directory first. */
+export interface FileService {
+  /** Downloads straight to disk, so the file may be larger than memory. */
+  shareDownload(
+    source: { uri: string; headers: Record<string, string> },
+    file: FileDescription,
+  ): Promise<void>;
+  shareContent(content: string, file: FileDescription): Promise<void>;
+  /** Deletes the temporary files. */
+  clear(): Promise<void>;
+}
