@@ -1,7 +1,8 @@
 // The first match wins, so the specific words come before the general ones.
 const emojiByPattern: [RegExp, string][] = [
   [/\b(swim|pool)/i, '🏊'],
-  [/\b(teeth|tooth|dentist)/i, '🦷'],
+  [/\b(teeth|toothbrush)/i, '🪥'],
+  [/\bdentist/i, '🦷'],
   [/\b(doctor|medicine|inhaler|vaccin)/i, '🩺'],
   [/\b(birthday|party)/i, '🎂'],
   [/\b(football|soccer|sports?\b|PE\b)/i, '⚽'],

@@ -18,12 +18,7 @@ export function ChildAlbumScreen({
     >
       <AlbumGrid
         columnCount={isOlder ? 3 : 2}
-        emptyState={
-          <EmptyState
-            icon="images-outline"
-            text="No photos yet. They’ll be here when a grown-up adds some."
-          />
-        }
+        emptyState={<EmptyState icon="images-outline" text="No photos yet. Your parents can add some." />}
       />
     </ChildFrame>
   );

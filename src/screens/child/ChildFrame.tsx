@@ -29,7 +29,7 @@ export function ChildFrame({ title, subtitle, leading, children }: ChildFramePro
       <Row style={styles.header}>
         {leading}
         <Column gap="none" isFlexible>
-          <AppText role="heading" variant="childTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <AppText role="heading" variant="childTitle" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
           {subtitle ? (

@@ -31,7 +31,12 @@ function Night({ date, isTonight }: { date: CalendarDate; isTonight: boolean }):
     handover && `handover ${formatter.formatTime(handover.time)}`,
   ];
   const tonightName = date === formatter.today ? 'Today' : 'Now';
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.2, adjustsFontSizeToFit: true };
+  const textProps = {
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.2,
+    adjustsFontSizeToFit: true,
+    minimumFontScale: 0.8,
+  };
 
   return (
     <View accessible role="img" aria-label={label.filter(Boolean).join(', ')} style={styles.night}>

@@ -19,10 +19,10 @@ const LETTER_WIDTH = typography.figure.fontSize * 0.6;
 const TEXT_WIDTH_SHARE = 0.48;
 const MAX_FONT_SCALE = 1.3;
 const stars = [
-  ['60%', '13%'],
-  ['70%', '25%'],
+  ['66%', '6%'],
+  ['73%', '33%'],
   ['94%', '42%'],
-  ['50%', '62%'],
+  ['52%', '70%'],
   ['38%', '82%'],
 ];
 
