@@ -73,7 +73,7 @@ test('turns the photo on a swipe and zooms on a double tap', async ({ family, op
 
 test('virtualizes 3,000 photos and pages past the cached ones', async ({ server, family, openPhone }) => {
   await cloneRecord(server.databaseUrl, { table: 'photos', id: await addPhoto(family.sam) }, 2999, {
-    storage_key: 'gen_random_uuid()',
+    storage_key: 'original.storage_key || n',
     caption: "'Number ' || n",
     uploaded_at: "original.uploaded_at - n * interval '12 hours'",
   });

@@ -10,7 +10,7 @@ export async function cloneRecord(
   copyCount: number,
   overrides: Record<string, string>,
 ): Promise<void> {
-  const pairs = Object.entries({ id: 'gen_random_uuid()', ...overrides }).map(
+  const pairs = Object.entries({ id: 'md5(original.id::text || n)', ...overrides }).map(
     ([column, value]) => `'${column}', ${value}`,
   );
   const client = new pg.Client(databaseUrl);

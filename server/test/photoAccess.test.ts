@@ -79,7 +79,7 @@ describe('an album photo', () => {
   it('is in the snapshot only among the latest 300', async () => {
     const id = await addPhoto(alex);
     await cloneRecord(server.context.config.DATABASE_URL, { table: 'photos', id }, 400, {
-      storage_key: 'gen_random_uuid()',
+      storage_key: 'original.storage_key || n',
       uploaded_at: "original.uploaded_at - n * interval '1 hour'",
     });
     const ids = (await sam.api.call('GET', '/sync')).records.photos.map((photo) => photo.id);

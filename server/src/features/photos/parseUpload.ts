@@ -35,9 +35,12 @@ function toUploadError(error: Error): ApiError {
 }
 
 /** Leaves the text parts and the content of the `file` part in `request.body`. */
-export const parseUpload: RequestHandler = (request, response, next) =>
+export const parseUpload: RequestHandler = (request, response, next) => {
+  if (!request.is('multipart/form-data'))
+    throw new ApiError(415, 'malformed_request', 'Content-Type must be multipart/form-data');
   parseMultipart(request, response, (error: unknown) => {
     if (error) return next(toUploadError(error as Error));
     request.body = { ...request.body, file: request.file?.buffer };
     next();
   });
+};
