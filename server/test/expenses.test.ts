@@ -91,6 +91,12 @@ describe('POST /expenses', () => {
       expect(await postExpense({ [field]: value })).toMatchObject({ status: 422, body: { field } });
   });
 
+  it("refuses the id of the other parent's receipt before it is uploaded", async () => {
+    const receiptPhotoId = randomUUID();
+    await addExpense(sam, { receiptPhotoId });
+    expect((await postExpense({ receiptPhotoId })).body.code).toBe('unknown_receipt');
+  });
+
   it('notifies the other parent without the amount or description', async () => {
     await addExpense(alex);
     await expect

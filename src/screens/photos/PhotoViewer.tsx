@@ -51,13 +51,15 @@ export function PhotoViewer({
   }
 
   const uploader = people.getParent(photo.uploaderId);
-  const { date } = toWallTime(photo.takenAt ?? photo.uploadedAt, formatter.zone);
+  const { date } = toWallTime(photo.uploadedAt, formatter.zone);
+  const takenOn = toWallTime(photo.takenAt ?? photo.uploadedAt, formatter.zone).date;
+  const takenText = takenOn < date ? ` · taken ${formatter.formatDate(takenOn, 'dayMonth')}` : '';
   // A view-only album is the children's, who know a parent as "Mum" or "Dad".
   const uploaderName = renderActions ? uploader.objectLabel : uploader.nameForChildren;
   return (
     <ViewerFrame
       title={formatter.formatDate(date)}
-      subtitle={`Added by ${uploaderName}`}
+      subtitle={`Added by ${uploaderName}${takenText}`}
       actions={renderActions?.(photo)}
       onClose={() => onChange(undefined)}
     >

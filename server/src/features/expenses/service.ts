@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import type { FamilyWrite } from '../../sync/familyWrite.js';
 import { assertNotStale, getRecord, insertRecord, updateRecord } from '../../sync/records.js';
@@ -10,7 +10,7 @@ import { photos } from '../photos/tables.js';
 import type { Terms } from './inputSchemas.js';
 import { getMaxAmountMinor, getOwedMinor } from './money.js';
 import { expenseType } from './recordTypes.js';
-import type { ExpenseRow } from './tables.js';
+import { expenses, type ExpenseRow } from './tables.js';
 
 /** Stays silent when the other parent is outside `audience`, having joined after the record was created. */
 export async function notifyAboutExpenses(
@@ -39,7 +39,13 @@ async function assertReferences(
   if (childId) await assertChildIds(write, 'childId', [childId]);
   if (!receiptPhotoId) return;
   const [photo] = await write.db.select().from(photos).where(eq(photos.id, receiptPhotoId));
-  if (photo && (photo.kind !== 'receipt' || photo.uploaderId !== write.reader.id))
+  const isOtherPhoto = photo && (photo.kind !== 'receipt' || photo.uploaderId !== write.reader.id);
+  // The other parent's receipt may still be queued on their phone, so its id is checked on their expenses too.
+  const otherPayerCount = await write.db.$count(
+    expenses,
+    and(eq(expenses.receiptPhotoId, receiptPhotoId), ne(expenses.payerId, write.reader.id)),
+  );
+  if (isOtherPhoto || otherPayerCount > 0)
     throw createFieldError('receiptPhotoId', 'unknown_receipt', 'must be a receipt that the payer uploaded');
 }
 

@@ -1,0 +1,65 @@
+import { renderReceipt } from '../../server/dev/seed/illustrations/receipt';
+import { fillExpense } from '../support/expenseSteps';
+import { pickFiles } from '../support/photoSteps';
+import type { Scene } from './scene';
+
+export const expenseScenes: Scene[] = [
+  {
+    name: 'expenses',
+    async run({ phone, capture }) {
+      await phone.openTab('Expenses');
+      await capture('open');
+      await phone.press('Settle all');
+      await capture('settle');
+      await phone.press('Close');
+      await phone.press('Dispute Museum trip');
+      await phone.press('Send dispute');
+      await capture('dispute');
+      await phone.press('Close');
+      await phone.press(/^School shoes, /);
+      await capture('detail');
+      await phone.press(/^Receipt/);
+      await capture('receipt');
+      await phone.press('Close');
+      await phone.press('Back');
+      await phone.press(/^Spare glasses, /);
+      await capture('disputed');
+      await phone.press('Back');
+      await phone.press(/^Swimming term, /);
+      await phone.getButton('Add again').scrollIntoViewIfNeeded();
+      await capture('history');
+      await phone.press('Back');
+      await phone.choose('Settled');
+      await capture('settled');
+      await phone.press(/^Settlement history/);
+      await capture('settlements');
+      await phone.press('Back');
+      await phone.press('Spending');
+      await capture('spending');
+      await phone.setServerDown(true);
+      await phone.press('Previous month');
+      await capture('spending-error');
+    },
+  },
+  {
+    name: 'expenses-first',
+    user: 'empty',
+    async run({ phone, capture }) {
+      await phone.openTab('Expenses');
+      await capture('empty');
+      await fillExpense(phone, '', '12.345');
+      await phone.press('Save expense');
+      await capture('form-errors');
+      await phone.fill('Amount', '999,999.99');
+      await phone.fill('Description', 'Residential orchestra course in the Lake District, with the coach and all meals');
+      await pickFiles(phone, { 'receipt.jpg': await renderReceipt() });
+      await phone.getButton('Save expense').scrollIntoViewIfNeeded();
+      await capture('form');
+      await phone.setServerDown(true);
+      await phone.press('Save expense');
+      await capture('offline');
+      await phone.press(/^Residential/);
+      await capture('offline-detail');
+    },
+  },
+];
