@@ -69,3 +69,28 @@ test('opens a thread of 50,000 without a request, and loads older pages on scrol
     expect(await phone.getText('Message 49895').count()).toBe(1);
   }).toPass({ intervals: [100], timeout: 20_000 });
 });
+
+test('attaches an expense card that the other parent can open', async ({ family, openPhone }) => {
+  await family.alex.api.create('/expenses', {
+    description: 'School shoes',
+    amountMinor: 4500,
+    currency: 'GBP',
+    category: 'clothing',
+    childId: family.leoId,
+    date: '2027-01-08',
+    splitPayerPct: 50,
+    receiptPhotoId: null,
+  });
+  const [alexPhone, samPhone] = [await openPhone(family.alex), await openPhone(family.sam)];
+  await alexPhone.openTab('Messages');
+  await alexPhone.press('Attach an event or expense');
+  await alexPhone.choose('Expenses');
+  await alexPhone.press('School shoes');
+  await alexPhone.fill('Message Sam', 'Done');
+  await alexPhone.press('Send');
+
+  await samPhone.openTab('Messages');
+  await samPhone.press('Attached expense: School shoes');
+
+  await expect(samPhone.getButton(/^Accept/)).toBeVisible();
+});

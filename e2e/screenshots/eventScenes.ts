@@ -34,6 +34,28 @@ export const eventScenes: Scene[] = [
     },
   },
   {
+    name: 'events-conflict',
+    async run({ phone, family: { alex, sam }, capture }) {
+      const id = await sam.api.create('/events', {
+        title: 'Party',
+        start: '2027-01-09T15:00:00Z',
+        end: null,
+        allDay: false,
+        location: '',
+        childIds: [],
+        reminderOffsets: [],
+      });
+      const seenUpdatedAt = (await sam.api.call('GET', `/events/${id}`)).updatedAt;
+      await alex.api.call('PATCH', `/events/${id}`, { title: 'Party at the farm' });
+      await sam.api.call('PATCH', `/events/${id}`, { title: 'Party at the pool', seenUpdatedAt });
+      await phone.press('See the event');
+      await capture('notice');
+      await sam.api.call('DELETE', `/events/${id}`);
+      await phone.getButton('Go back').waitFor();
+      await capture('deleted');
+    },
+  },
+  {
     name: 'events-empty',
     user: 'empty',
     async run({ phone, capture }) {

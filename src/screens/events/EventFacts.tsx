@@ -5,7 +5,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ParentAvatar } from '../../components/ParentAvatar';
 import { SyncBadge } from '../../components/SyncBadge';
-import { formatEventDateTime, getEventCustody, reminderOffsetOptions } from '../../domain/events/eventText';
+import { formatEventTime, getEventCustody, reminderOffsetOptions } from '../../domain/events/eventText';
 import type { FamilyEvent } from '../../domain/events/eventTimes';
 import { formatCount, joinNames } from '../../domain/text';
 import { usePeople, useSchedule } from '../../hooks/useFamily';
@@ -28,7 +28,7 @@ export function EventFacts({ event }: { event: FamilyEvent }): ReactElement {
       <RowGroup>
         <ListRow
           leading={<IconTile icon="time" tone="info" />}
-          title={formatEventDateTime(event, formatter)}
+          title={formatEventTime(event, formatter)}
           detail={followingCount > 0 ? `Repeats ${formatCount(followingCount, 'more time')}` : undefined}
         />
         {event.location ? (
