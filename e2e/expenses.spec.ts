@@ -60,6 +60,41 @@ test('delivers an expense and its receipt that were added offline before a resta
   await expect.poll(() => getImageWidth(samPhone.getButton(/^Receipt/))).toBe(64);
 });
 
+test('keeps the confirmation of Settle all on screen below a long list', async ({
+  server,
+  family,
+  openPhone,
+}) => {
+  const id = await addAcceptedExpense(family.alex, family.sam);
+  await cloneRecord(server.databaseUrl, { table: 'expenses', id }, 200, {});
+  const phone = await openPhone(family.alex);
+  await phone.openTab('Expenses');
+  await phone.press('Settle all');
+  await expect.poll(() => phone.getByRole('group', 'School trip, £40.00').count()).toBeGreaterThan(20);
+  await expect(phone.getButton('Mark as settled')).toBeInViewport();
+});
+
+test('restores the balance when the creditor marks a payment as not received', async ({
+  family: { alex, sam },
+  openPhone,
+}) => {
+  await sam.api.call('POST', '/settlements', { expenseIds: [await addAcceptedExpense(alex, sam)] });
+  const phone = await openPhone(alex);
+  await phone.openTab('Expenses');
+  await phone.press(/^Settlement history/);
+  await phone.press('Not received');
+  await phone.press('Mark as not received');
+  await phone.press('Back');
+  await expect(getBalance(phone, 'Sam owes Alex £40.00')).toBeVisible();
+});
+
+test('opens Expenses from the balance on Home', async ({ family: { alex, sam }, openPhone }) => {
+  await addAcceptedExpense(alex, sam);
+  const phone = await openPhone(sam);
+  await phone.press('£40.00, You owe Alex');
+  await expect(getBalance(phone, 'Sam owes Alex £40.00')).toBeVisible();
+});
+
 test('virtualizes 5,000 expenses and shows their balance after an offline restart', async ({
   server,
   family,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -8,7 +8,7 @@ import { isUndecided } from '../../domain/expenses/expenseList';
 import { describeBalance } from '../../domain/expenses/expenseText';
 import { useFamily, usePeople, useRecords, useSyncState } from '../../hooks/useFamily';
 import { selectBalances } from '../../store/expenseSelectors';
-import { SettleSheet } from './settlements/SettleSheet';
+import { spacing } from '../../theme';
 import { useFormatMoney } from './useFormatMoney';
 
 const MAX_FIGURE_LENGTH = 11;
@@ -39,21 +39,20 @@ function Figure({
 }
 
 /** The running balance in each currency, and "Settle all". */
-export function BalanceCard(): ReactElement {
+export function BalanceCard({ onSettle }: { onSettle(): void }): ReactElement {
   const people = usePeople();
   const formatMoney = useFormatMoney();
   const { currency } = useFamily();
   const balances = useSyncState(selectBalances);
   const undecidedCount = useRecords('expenses').filter(isUndecided).length;
   const acceptedCount = balances.reduce((count, { expenses }) => count + expenses.length, 0);
-  const [isSettling, setIsSettling] = useState(false);
   const counts = [
     acceptedCount > 0 && `${acceptedCount} accepted`,
     undecidedCount > 0 && `${undecidedCount} not yet agreed`,
   ];
 
   return (
-    <HeroCard>
+    <HeroCard style={styles.card}>
       <Row isWrapping style={styles.row}>
         <Column gap="none" style={styles.figures}>
           {balances.length === 0 && (
@@ -67,20 +66,18 @@ export function BalanceCard(): ReactElement {
               isMain={balances.length === 1}
             />
           ))}
-          <AppText variant="detail" color="onDarkSecondary">
-            {counts.filter(Boolean).join(' · ') || 'Accepted expenses add up here'}
-          </AppText>
         </Column>
-        {acceptedCount > 0 && (
-          <Button title="Settle all" variant="accent" isCompact onPress={() => setIsSettling(true)} />
-        )}
+        {acceptedCount > 0 && <Button title="Settle all" variant="accent" isCompact onPress={onSettle} />}
       </Row>
-      <SettleSheet isVisible={isSettling} onClose={() => setIsSettling(false)} />
+      <AppText variant="detail" color="onDarkSecondary">
+        {counts.filter(Boolean).join(' · ') || 'Accepted expenses add up here'}
+      </AppText>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
   row: { justifyContent: 'space-between' },
   figures: { maxWidth: '100%' },
 });

@@ -17,9 +17,10 @@ const filterOptions: Option<ExpenseFilter>[] = [
 interface ExpensesHeaderProps {
   filter: ExpenseFilter;
   onFilterChange(filter: ExpenseFilter): void;
+  onSettle(): void;
 }
 
-export function ExpensesHeader({ filter, onFilterChange }: ExpensesHeaderProps): ReactElement {
+export function ExpensesHeader({ filter, onFilterChange, onSettle }: ExpensesHeaderProps): ReactElement {
   const navigation = useParentNavigation();
   return (
     <ScreenHeader
@@ -35,7 +36,7 @@ export function ExpensesHeader({ filter, onFilterChange }: ExpensesHeaderProps):
         </>
       }
     >
-      <BalanceCard />
+      <BalanceCard onSettle={onSettle} />
       <PillGroup label="Status" options={filterOptions} value={filter} onChange={onFilterChange} isOnHeader />
     </ScreenHeader>
   );

@@ -16,6 +16,7 @@ import { spacing } from '../../theme';
 import { ExpenseCard } from './ExpenseCard';
 import { ExpensesHeader } from './ExpensesHeader';
 import { SettlementsLink } from './settlements/SettlementsLink';
+import { SettleSheet } from './settlements/SettleSheet';
 
 const PAGE_SIZE = 200;
 
@@ -48,6 +49,7 @@ export function ExpensesScreen(): ReactElement {
   const myId = usePeople().me.id;
   const expenses = useRecords('expenses');
   const [filter, setFilter] = useState<ExpenseFilter>('open');
+  const [isSettling, setIsSettling] = useState(false);
   const rows = useMemo(() => listExpenseRows(expenses, filter, myId), [expenses, filter, myId]);
   // The cache holds every open expense, so only these two lists have older pages.
   const pagedStatus = filter === 'settled' || filter === 'withdrawn' ? filter : undefined;
@@ -70,7 +72,11 @@ export function ExpensesScreen(): ReactElement {
         ListHeaderComponent={
           <Column gap="lg">
             <View style={styles.header}>
-              <ExpensesHeader filter={filter} onFilterChange={setFilter} />
+              <ExpensesHeader
+                filter={filter}
+                onFilterChange={setFilter}
+                onSettle={() => setIsSettling(true)}
+              />
             </View>
             {filter === 'settled' && <SettlementsLink />}
           </Column>
@@ -82,6 +88,7 @@ export function ExpensesScreen(): ReactElement {
           filter === 'open' ? <SettlementsLink /> : <OlderRecordsFooter older={older} noun="expenses" />
         }
       />
+      <SettleSheet isVisible={isSettling} onClose={() => setIsSettling(false)} />
     </ScreenFrame>
   );
 }

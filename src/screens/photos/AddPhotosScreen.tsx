@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { fieldLimits } from '../../api/generated/fieldLimits';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -14,6 +15,7 @@ import { useFamilySession } from '../../hooks/useFamily';
 import { useZone } from '../../hooks/useFamilyTime';
 import { useSubmit } from '../../hooks/useSubmit';
 import { MAX_PHOTO_COUNT, type PreparedPhoto } from '../../store/photos/preparePhotos';
+import { spacing } from '../../theme';
 import { PhotoPicker } from './PhotoPicker';
 import { Thumbnail } from './Thumbnail';
 
@@ -46,7 +48,7 @@ export function AddPhotosScreen(): ReactElement {
     <FormSheet title="Add photos" subtitle={`Up to ${MAX_PHOTO_COUNT} at once.`} control={form.control}>
       <PhotoPicker maxCount={MAX_PHOTO_COUNT - fields.length} onPick={addDrafts} />
       {fields.map(({ id, uri }, index) => (
-        <Card key={id}>
+        <Card key={id} style={styles.draft}>
           <Row gap="sm">
             <Thumbnail source={{ uri }} size={THUMBNAIL_SIZE} />
             <Column isFlexible>
@@ -56,7 +58,9 @@ export function AddPhotosScreen(): ReactElement {
                 label={`Caption ${index + 1}`}
                 placeholder="Optional"
                 limits={fieldLimits.uploadPhoto.caption}
+                multiline
                 returnKeyType="done"
+                submitBehavior="blurAndSubmit"
               />
             </Column>
             <IconButton
@@ -81,3 +85,5 @@ export function AddPhotosScreen(): ReactElement {
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ draft: { padding: spacing.md, paddingRight: 0 } });

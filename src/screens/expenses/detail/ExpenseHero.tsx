@@ -31,8 +31,8 @@ export function ExpenseHero({ expense }: { expense: Expense }): ReactElement {
           </AppText>
         </Column>
       </Row>
-      <Column gap="none">
-        <Row isWrapping>
+      <Column gap="xs">
+        <Row gap="sm" isWrapping>
           <AppText
             variant="figure"
             color="onDark"

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { fieldLimits } from '../../../api/generated/fieldLimits';
+import { AppText } from '../../../components/AppText';
 import { RowGroup } from '../../../components/Card';
 import { ChoiceRow } from '../../../components/form/ChoiceRow';
 import { CurrencyRow } from '../../../components/form/CurrencyRow';
 import { DateRow } from '../../../components/form/DateRow';
 import { FormTextField } from '../../../components/form/FormTextField';
+import { Column } from '../../../components/Layout';
 import { PillGroup } from '../../../components/Pills';
 import { getChildLabel } from '../../../domain/expenses/expenseText';
 import { formatAmountInput } from '../../../domain/money/currency';
@@ -58,12 +60,17 @@ export function ExpenseFields({ form }: { form: UseFormReturn<ExpenseValues> }):
         limits={fieldLimits.createExpense.description}
         returnKeyType="done"
       />
-      <PillGroup
-        label="Category"
-        options={categoryOptions}
-        value={category.value}
-        onChange={category.onChange}
-      />
+      <Column gap="none">
+        <AppText aria-hidden variant="label">
+          Category
+        </AppText>
+        <PillGroup
+          label="Category"
+          options={categoryOptions}
+          value={category.value}
+          onChange={category.onChange}
+        />
+      </Column>
       <RowGroup>
         <ChoiceRow
           icon="people-outline"

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -41,18 +42,26 @@ export function SettlementCard({ settlement }: { settlement: Settlement }): Reac
           <SyncBadge recordId={id} />
         </Column>
       </Row>
-      {notReceivedAt !== null && (
-        <Row>
+      <Row isWrapping style={styles.status}>
+        {notReceivedAt === null ? (
+          <Badge text="Settled" tone="success" icon="checkmark-circle" />
+        ) : (
           <Badge
             text={`Not received · ${formatter.formatInstant(notReceivedAt)}`}
             tone="danger"
             icon="alert-circle"
           />
-        </Row>
-      )}
-      {canReopen && (
-        <Button title="Not received" variant="secondary" isCompact onPress={() => setIsConfirming(true)} />
-      )}
+        )}
+        {canReopen && (
+          <Button
+            title="Not received"
+            icon="flag-outline"
+            variant="secondary"
+            isCompact
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
+      </Row>
       <ConfirmSheet
         isVisible={isConfirming}
         title="Payment not received?"
@@ -64,3 +73,5 @@ export function SettlementCard({ settlement }: { settlement: Settlement }): Reac
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ status: { justifyContent: 'space-between' } });
