@@ -55,6 +55,7 @@ export function SpendingScreen({ navigation }: ScreenProps<'Spending'>): ReactEl
 
   return (
     <Screen
+      isHeaderScrolling
       header={
         <ScreenHeader
           title="Spending"
