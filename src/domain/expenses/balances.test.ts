@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildExpense, paidBySam } from '../../../test/expenseFactories';
 import { NOW } from '../../../test/factories';
 import { expenseRetention } from '../../sync/retention/expenseRetention';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildPhoto } from '../../../test/expenseFactories';
 import { JPEG_BYTES } from '../../../test/services/createTestPhotoService';
 import { listAlbumPhotos, listAlbumRows } from './album';
