@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import express, { type Express } from 'express';
+import { addHistory } from './bench/addHistory.js';
 import { createTemporaryDatabase, dropDatabase } from './database.js';
 import { startDevServer } from './startDevServer.js';
 
@@ -17,6 +18,10 @@ function extendApp(app: Express): void {
   app.get('/dev/mails', (_request, response) => response.json(server.mails));
   app.get('/dev/pushes', (_request, response) => response.json(server.pushSender.sends));
   app.get('/dev/clock', (_request, response) => response.json({ now: server.context.clock.now() }));
+  app.post('/dev/history', express.json(), async (request, response) => {
+    await addHistory(server.context, request.body.familyId, request.body.seed);
+    response.end();
+  });
   app.post('/dev/clock', express.json(), async (request, response) => {
     await server.advanceClock(request.body.durationMs);
     response.end();
@@ -24,7 +29,12 @@ function extendApp(app: Express): void {
 }
 
 const server = await startDevServer({
-  environment: { DATABASE_URL: databaseUrl, FILE_DIRECTORY: fileDirectory, APP_LINK_URL: '/' },
+  environment: {
+    DATABASE_URL: databaseUrl,
+    FILE_DIRECTORY: fileDirectory,
+    APP_LINK_URL: '/',
+    ATTEMPTS_PER_ACCOUNT: '1000',
+  },
   extendApp,
 });
 
