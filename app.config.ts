@@ -22,11 +22,8 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './src/assets/adaptive-icon.png', backgroundColor: NAVY },
     // Without it, Android 12 and later may deliver a reminder late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // The project template and some modules declare these; the app uses none of them.
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.READ_EXTERNAL_STORAGE',
-    ],
+    // The project template declares it for development builds.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     ['expo-splash-screen', { image: './src/assets/splash-icon.png', imageWidth: 200, backgroundColor: NAVY }],

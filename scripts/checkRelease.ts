@@ -11,6 +11,12 @@ const DEVELOPMENT_MARKERS = [
   'seedDemoFamily',
 ];
 
+const MAX_BUNDLE_BYTES = 3_300_000;
+const ANDROID_PERMISSIONS =
+  'INTERNET READ_CALENDAR READ_EXTERNAL_STORAGE SCHEDULE_EXACT_ALARM VIBRATE WRITE_CALENDAR WRITE_EXTERNAL_STORAGE';
+const IOS_USAGE_KEYS =
+  'NSCalendarsFullAccessUsageDescription NSCalendarsUsageDescription NSCameraUsageDescription NSPhotoLibraryUsageDescription';
+
 function runCommand(command: string): string {
   return execSync(command, {
     env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.twinporch.example' },
@@ -52,8 +58,31 @@ function checkBundle(platform: string): void {
 
   const [bundlePath = ''] = listFiles(directory, '.hbc');
   assertNoDevelopmentMarker(bundlePath);
-  console.log(`${platform}: ${statSync(bundlePath).size} bytes, ${sources.length} modules, none from dev/`);
+  const { size } = statSync(bundlePath);
+  assert.ok(size <= MAX_BUNDLE_BYTES, `The ${platform} bundle has ${size} bytes, over ${MAX_BUNDLE_BYTES}`);
+  console.log(`${platform}: ${size} bytes, ${sources.length} modules, none from dev/`);
 }
+
+/** The permissions that the configuration and its plugins add to the native projects. */
+function checkPermissions(): void {
+  const { android, ios } = JSON.parse(runCommand('npm run --silent expo -- config --type introspect --json'))
+    ._internal.modResults;
+  const permissions: { $: Record<string, string> }[] = android.manifest.manifest['uses-permission'];
+  const names = permissions
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name']?.split('.').at(-1));
+  assert.equal(names.sort().join(' '), ANDROID_PERMISSIONS);
+  assert.equal(
+    Object.keys(ios.infoPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort()
+      .join(' '),
+    IOS_USAGE_KEYS,
+  );
+  assert.equal(android.manifest.manifest.application[0].$['android:allowBackup'], 'false');
+}
+
+checkPermissions();
 
 runCommand('npm run --silent expo -- export --platform ios --platform android --source-maps');
 ['ios', 'android'].forEach(checkBundle);

@@ -23,7 +23,6 @@ type Responder = (request: { body; query }) => { status?: number; data?: unknown
  */
 export function stubServer(responders: Record<string, Responder>) {
   const requests: { route: string; body; headers }[] = [];
-  // eslint-disable-next-line import/no-named-as-default-member -- new clients inherit the default instance's adapter
   axios.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;

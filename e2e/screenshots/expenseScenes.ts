@@ -51,7 +51,10 @@ export const expenseScenes: Scene[] = [
       await phone.press('Save expense');
       await capture('form-errors');
       await phone.fill('Amount', '999,999.99');
-      await phone.fill('Description', 'Residential orchestra course in the Lake District, with the coach and all meals');
+      await phone.fill(
+        'Description',
+        'Residential orchestra course in the Lake District, with the coach and all meals',
+      );
       await pickFiles(phone, { 'receipt.jpg': await renderReceipt() });
       await phone.getButton('Save expense').scrollIntoViewIfNeeded();
       await capture('form');

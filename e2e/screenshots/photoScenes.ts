@@ -27,8 +27,16 @@ export const photoScenes: Scene[] = [
       await capture('denied');
       await phone.page.evaluate(() => localStorage.removeItem('photoPermission'));
 
-      const [first, second] = await Promise.all(Object.values(albumScenes).slice(0, 2).map((parts) => renderJpeg(parts)));
-      await pickFiles(phone, { 'camp.jpg': first, 'notes.jpg': Buffer.from('Shopping list'), 'beach.jpg': second });
+      const [first, second] = await Promise.all(
+        Object.values(albumScenes)
+          .slice(0, 2)
+          .map((parts) => renderJpeg(parts)),
+      );
+      await pickFiles(phone, {
+        'camp.jpg': first,
+        'notes.jpg': Buffer.from('Shopping list'),
+        'beach.jpg': second,
+      });
       await phone.fill('Caption 1', 'Camping under the stars');
       await capture('add');
 

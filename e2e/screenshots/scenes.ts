@@ -1,0 +1,17 @@
+import { childScenes } from './childScenes';
+import { custodyScenes } from './custodyScenes';
+import { eventScenes } from './eventScenes';
+import { expenseScenes } from './expenseScenes';
+import { messageScenes } from './messageScenes';
+import { photoScenes } from './photoScenes';
+import { settingsScenes } from './settingsScenes';
+
+export const scenes = [
+  ...custodyScenes,
+  ...settingsScenes,
+  ...eventScenes,
+  ...messageScenes,
+  ...expenseScenes,
+  ...photoScenes,
+  ...childScenes,
+];
