@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PlatformServices } from '../src/services/PlatformServices';
 import { britishLocale } from './factories';
 import { MemoryStorage } from './MemoryStorage';
+import { createTestCalendarService } from './services/createTestCalendarService';
 import { createTestFileService } from './services/createTestFileService';
 import { createTestNotificationService } from './services/createTestNotificationService';
 import { createTestPhotoService } from './services/createTestPhotoService';
@@ -24,6 +25,7 @@ export function createTestServices(): PlatformServices {
     getLocale: () => britishLocale,
     shareText: jest.fn(async () => undefined),
     openSystemSettings: jest.fn(async () => undefined),
+    calendar: createTestCalendarService(),
     files: createTestFileService(),
     notifications: createTestNotificationService(),
     photos: createTestPhotoService(),

@@ -5,7 +5,12 @@ function saveBlob(blob: Blob, name: string): void {
   Object.assign(document.createElement('a'), { href: URL.createObjectURL(blob), download: name }).click();
 }
 
-/** Shares a file by downloading it. */
+async function printInNewTab(html: string): Promise<void> {
+  const tab = window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  tab?.addEventListener('load', () => tab.print());
+}
+
+/** Shares a file by downloading it, and a PDF through the browser's print dialog. */
 export function createBrowserFileService(): FileService {
   return {
     async shareDownload({ uri, headers }, { name }) {
@@ -15,6 +20,8 @@ export function createBrowserFileService(): FileService {
     },
     shareContent: async (content, { name, mimeType }) =>
       saveBlob(new Blob([content], { type: mimeType }), name),
+    sharePdf: printInNewTab,
+    print: printInNewTab,
     clear: async () => undefined,
   };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PlatformServices } from '../../src/services/PlatformServices';
 import { BrowserTimeInput } from './BrowserTimeInput';
+import { createBrowserCalendarService } from './createBrowserCalendarService';
 import { createBrowserFileService } from './createBrowserFileService';
 import { createBrowserNotificationService } from './createBrowserNotificationService';
 import { createBrowserPhotoService } from './createBrowserPhotoService';
@@ -32,6 +33,7 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     getLocale: getBrowserLocale,
     shareText: (text) => navigator.clipboard.writeText(text),
     openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+    calendar: createBrowserCalendarService(),
     files: createBrowserFileService(),
     notifications: createBrowserNotificationService(),
     photos: createBrowserPhotoService(),

@@ -334,6 +334,13 @@ CREATE TABLE "photos" (
 	CONSTRAINT "photos_storageKey_unique" UNIQUE("storage_key")
 );
 --> statement-breakpoint
+CREATE TABLE "export_digests" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reminders" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"family_id" uuid NOT NULL,

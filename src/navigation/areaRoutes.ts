@@ -8,6 +8,7 @@ import { messageRoutes } from '../screens/messages/routes';
 import { moodRoutes } from '../screens/moods/routes';
 import { packingRoutes } from '../screens/packing/routes';
 import { photoRoutes } from '../screens/photos/routes';
+import { recordRoutes } from '../screens/records/routes';
 import { reminderRoutes } from '../screens/reminders/routes';
 import { routineRoutes } from '../screens/routines/routes';
 import { settingsRoutes } from '../screens/settings/routes';
@@ -25,6 +26,7 @@ const areas: AreaRoutes[] = [
   packingRoutes,
   routineRoutes,
   moodRoutes,
+  recordRoutes,
   settingsRoutes,
 ];
 

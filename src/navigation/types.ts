@@ -10,6 +10,7 @@ import type { MessageParams } from '../screens/messages/routes';
 import type { MoodParams } from '../screens/moods/routes';
 import type { PackingParams } from '../screens/packing/routes';
 import type { PhotoParams } from '../screens/photos/routes';
+import type { RecordParams } from '../screens/records/routes';
 import type { ReminderParams } from '../screens/reminders/routes';
 import type { RoutineParams } from '../screens/routines/routes';
 import type { SettingsParams } from '../screens/settings/routes';
@@ -45,6 +46,7 @@ export type AreaParamList = CustodyParams &
   PackingParams &
   RoutineParams &
   MoodParams &
+  RecordParams &
   SettingsParams;
 
 export type TabStackParamList = AreaParamList & Record<TabName, undefined>;

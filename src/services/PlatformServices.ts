@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { DeviceLocale } from '../domain/formatter';
+import type { CalendarService } from './calendar/CalendarService';
 import type { FileService } from './files/FileService';
 import type { NotificationService } from './notifications/NotificationService';
 import type { PhotoService } from './photos/PhotoService';
@@ -41,6 +42,7 @@ export interface PlatformServices {
   getLocale(): DeviceLocale;
   shareText(text: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  calendar: CalendarService;
   files: FileService;
   notifications: NotificationService;
   photos: PhotoService;

@@ -9,6 +9,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Share } from 'react-native';
 import type { DeviceLocale } from '../domain/formatter';
+import { createExpoCalendarService } from './calendar/createExpoCalendarService';
 import { createExpoFileService } from './files/createExpoFileService';
 import { NativeTimeInput } from './NativeTimeInput';
 import { createExpoNotificationService } from './notifications/createExpoNotificationService';
@@ -57,6 +58,7 @@ export function createExpoServices(apiUrl: string): PlatformServices {
     getLocale,
     shareText: async (message) => void (await Share.share({ message })),
     openSystemSettings: () => Linking.openSettings(),
+    calendar: createExpoCalendarService(),
     files: createExpoFileService(),
     notifications: createExpoNotificationService(),
     photos: createExpoPhotoService(),

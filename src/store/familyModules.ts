@@ -1,3 +1,4 @@
+import { openDeviceCalendar } from './deviceCalendar/openDeviceCalendar';
 import type { FamilyScope } from './FamilySession';
 import { openMessageOutbox } from './messages/openMessageOutbox';
 import { openNotifications } from './notifications/openNotifications';
@@ -10,6 +11,7 @@ const moduleOpeners = {
   notifications: openNotifications,
   photoUploads: openPhotoUploads,
   childMode: openChildMode,
+  deviceCalendar: openDeviceCalendar,
 };
 
 export type FamilyModules = {

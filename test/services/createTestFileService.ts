@@ -4,6 +4,8 @@ export function createTestFileService(): FileService {
   return {
     shareDownload: jest.fn(async () => undefined),
     shareContent: jest.fn(async () => undefined),
+    sharePdf: jest.fn(async () => undefined),
+    print: jest.fn(async () => undefined),
     clear: jest.fn(async () => undefined),
   };
 }

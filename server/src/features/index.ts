@@ -19,6 +19,7 @@ import { packingFeature } from './packing/index.js';
 import { parentsFeature } from './parents/index.js';
 import { photosFeature } from './photos/index.js';
 import { createPrivacyFeature } from './privacy/index.js';
+import { recordsFeature } from './records/index.js';
 import { remindersFeature } from './reminders/index.js';
 import { routinesFeature } from './routines/index.js';
 
@@ -39,6 +40,7 @@ const recordFeatures: Feature[] = [
   moodsFeature,
   childDevicesFeature,
   activityFeature,
+  recordsFeature,
   notificationsFeature,
 ];
 

@@ -5,7 +5,7 @@ export const operationIdsByAccess = {
   public: split(`
     signUp signIn requestSignInLink signInWithLink showSignInLinkPage showConfirmEmailPage confirmEmail
     pairDevice showDeletionPage submitDeletionPage showPrivacyPage showChildPrivacyPage checkHealth
-    checkReadiness`),
+    checkReadiness showVerificationPage submitVerificationPage`),
   session: split(`
     signOut getIdentity`),
   account: split(`
@@ -28,5 +28,6 @@ export const operationIdsByAccess = {
     listPackingItems getPackingItem updatePackingItem deletePackingItem getPackingList addPackingItems
     listRoutineCards createRoutineCard getRoutineCard updateRoutineCard deleteRoutineCard
     listRoutineCompletions listMoods getMood createPairingCode listChildDevices revokeChildDevice
-    listActivity registerDeviceToken markProposalsSeen leaveFamily undoJoin`),
+    listActivity registerDeviceToken markProposalsSeen leaveFamily undoJoin countExportItems createExport
+    downloadExpenseCsv`),
 };

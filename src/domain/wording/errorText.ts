@@ -23,6 +23,7 @@ const errorTexts: Record<string, string> = {
   unknown_parent: 'One of the parents is no longer in the family.',
   date_in_past: 'That date has already passed.',
   end_before_start: "The end can't be before the start.",
+  export_too_large: 'That is too much for one file. Choose a shorter period.',
   ...accountErrorTexts,
   ...custodyErrorTexts,
   ...childErrorTexts,

@@ -60,7 +60,7 @@ export function FormerParentNotices(): ReactElement {
             title="Save a copy first"
             variant="card"
             isCompact
-            onPress={() => navigation.navigate('Settings')}
+            onPress={() => navigation.navigate('RecordExport')}
           />
         </Notice>
       ))}

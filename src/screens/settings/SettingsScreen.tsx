@@ -12,6 +12,7 @@ import { useFamily, usePeople } from '../../hooks/useFamily';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { DeletedChildren } from '../family/DeletedChildren';
+import { RecordLink } from '../records/RecordLink';
 import { ConfirmEmailNotice } from './ConfirmEmailNotice';
 import { DownloadDataRow } from './DownloadDataRow';
 import { LeaveFamilyRow } from './LeaveFamilyRow';
@@ -52,6 +53,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       </RowGroup>
       <TimezoneProposalCard />
       <DeletedChildren />
+      <SectionHeader title="Records and calendars" />
+      <RowGroup>
+        <RecordLink screen="Activity" />
+        <RecordLink screen="RecordExport" />
+        <RecordLink screen="PhoneCalendar" />
+      </RowGroup>
       <SectionHeader title="Security" />
       <RowGroup>
         <ListRow

@@ -11,6 +11,10 @@ export interface FileService {
     file: FileDescription,
   ): Promise<void>;
   shareContent(content: string, file: FileDescription): Promise<void>;
+  /** Lays `html` out on A4 pages. */
+  sharePdf(html: string, name: string): Promise<void>;
+  /** Opens the system's print dialog. Cancelling it is not an error. */
+  print(html: string): Promise<void>;
   /** Deletes the temporary files. */
   clear(): Promise<void>;
 }

@@ -1,7 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { createUnreachableError } from '../../api/ApiError';
 import type { FileService } from './FileService';
+
+// A4 in points. Android takes its margins from the document's @page rule, which iOS ignores.
+const PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
 // Android's receiving app reads the file after the share sheet has closed, so it stays until the next share or sign-out.
 const getDirectory = (): Directory => new Directory(Paths.cache, 'shared');
@@ -32,5 +36,16 @@ export function createExpoFileService(): FileService {
       file.write(content);
       await shareAsync(file.uri, { mimeType });
     },
+    async sharePdf(html, name) {
+      const { uri } = await printToFileAsync({ html, ...PAGE });
+      const file = await prepareFile(name);
+      await new File(uri).move(file);
+      await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    },
+    print: (html) =>
+      printAsync({ html, ...PAGE }).catch((error: { code?: string }) => {
+        // iOS reports a cancelled dialog as this error.
+        if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+      }),
   };
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, ne, notInArray, or } from 'drizzle-orm';
 import { z } from 'zod';
 import { idSchema } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
@@ -21,6 +21,11 @@ const activityEntrySchema = z
   })
   .meta({ id: 'ActivityEntry' });
 
+const isNotSettlementDetail = or(
+  ne(activity.recordType, 'expenses'),
+  notInArray(activity.action, ['settled', 'reopened']),
+);
+
 const listActivityRoute = defineRoute({
   operationId: 'listActivity',
   summary: 'List who changed what, latest first',
@@ -34,11 +39,15 @@ const listActivityRoute = defineRoute({
       .regex(/^[A-Za-z,]{1,200}$/)
       .optional()
       .describe('Comma-separated record type names.'),
+    detail: z
+      .enum(['full', 'summary'])
+      .default('full')
+      .describe("A summary has a settlement's own entry, without the entry of each expense that it covers."),
     cursor: z.coerce.number().int().min(0).optional(),
     limit: z.coerce.number().int().min(1).max(200).default(50),
   }),
   response: z.object({ records: z.array(activityEntrySchema), nextCursor: z.int().nullable() }),
-  async handle({ context, session, query: { recordId, recordTypes, cursor, limit } }) {
+  async handle({ context, session, query: { recordId, recordTypes, detail, cursor, limit } }) {
     const rows = await context.db
       .select()
       .from(activity)
@@ -47,6 +56,7 @@ const listActivityRoute = defineRoute({
           isReadableBy(activity, session.reader),
           recordId ? eq(activity.recordId, recordId) : undefined,
           recordTypes ? inArray(activity.recordType, recordTypes.split(',')) : undefined,
+          detail === 'summary' ? isNotSettlementDetail : undefined,
           cursor ? lt(activity.id, cursor) : undefined,
         ),
       )

@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { usePeople } from '../../../hooks/useFamily';
 import { useParentNavigation } from '../../../navigation/useParentNavigation';
+import { RecordLink } from '../../records/RecordLink';
 
 export const PlanLinks = memo(function PlanLinks(): ReactElement | null {
   const navigation = useParentNavigation();
@@ -25,6 +26,9 @@ export const PlanLinks = memo(function PlanLinks(): ReactElement | null {
           detail="Nights with each parent"
           onPress={() => navigation.navigate('OvernightReport')}
         />
+        <RecordLink screen="FridgeCalendar" />
+        <RecordLink screen="PhoneCalendar" />
+        <RecordLink screen="Activity" />
       </RowGroup>
     </>
   );
