@@ -47,12 +47,12 @@ describe('a personal reminder', () => {
       .toEqual(['message.new']);
   });
 
-  it('notifies its owner only', async () => {
+  it('notifies its owner only, without its text', async () => {
     const { alex, sam } = await createFamily(server.url);
     await addReminder(alex, false);
     await runJobsAfter(server, HOUR_MS);
     expect([listPushes(server, alex.id), listPushes(server, sam.id)]).toEqual([
-      [{ title: 'Reminder', body: 'Call the school' }],
+      [{ title: 'Reminder', body: 'Open Twinporch to see it.' }],
       [],
     ]);
   });

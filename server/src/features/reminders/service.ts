@@ -10,7 +10,11 @@ import { reminders, type ReminderRow } from './tables.js';
 export const reminderJob = defineTimedNotificationJob('send_reminder', async (db, id, dueAt) => {
   const [record] = await db.select().from(reminders).where(eq(reminders.id, id));
   if (!record || record.done || record.dueAt !== dueAt) return undefined;
-  return { record, notification: { topic: 'reminders', title: 'Reminder', body: record.text } };
+  // The server cannot tell whether a phone is in child mode, so the text stays out of the push.
+  return {
+    record,
+    notification: { topic: 'reminders', title: 'Reminder', body: 'Open Twinporch to see it.' },
+  };
 });
 
 export async function createReminder(
