@@ -97,25 +97,42 @@ describe('a different account joining after a parent left', () => {
     ]);
   });
 
-  it("ends the former parent's holiday rules from tomorrow", async () => {
-    const family = await createFamily(server.url);
-    const parentIds = { evenYearParentId: family.alex.id, oddYearParentId: family.sam.id };
+  async function agreeHolidayRule({ alex, sam, miaId }) {
     const rule = {
-      ...parentIds,
       id: randomUUID(),
       name: 'Easter',
-      childIds: [family.miaId],
+      childIds: [miaId],
       anchor: { type: 'easter' },
       offsetDays: 0,
       nightCount: 2,
+      evenYearParentId: alex.id,
+      oddYearParentId: sam.id,
       startDate: getDate(0),
     };
-    await family.sam.api.call('POST', '/holiday-rules', { rules: [rule] });
-    await family.alex.api.call('POST', `/holiday-rules/${rule.id}/accept`);
+    await sam.api.call('POST', '/holiday-rules', { rules: [rule] });
+    await alex.api.call('POST', `/holiday-rules/${rule.id}/accept`);
+    return rule.id;
+  }
+
+  it("ends the former parent's holiday rules from tomorrow", async () => {
+    const family = await createFamily(server.url);
+    const ruleId = await agreeHolidayRule(family);
     await replaceSam(family);
     expect((await listRecords(family.alex, '/holiday-rules'))[0]).toMatchObject({
-      endsRuleId: rule.id,
+      endsRuleId: ruleId,
       status: 'accepted',
+      effectiveFrom: getDate(1),
+    });
+  });
+
+  it("brings forward a holiday rule's end that was agreed for a later date", async () => {
+    const family = await createFamily(server.url);
+    const ruleId = await agreeHolidayRule(family);
+    const endId = await family.sam.api.create(`/holiday-rules/${ruleId}/end`, { startDate: getDate(700) });
+    await family.alex.api.call('POST', `/holiday-rules/${endId}/accept`);
+    await replaceSam(family);
+    expect((await listRecords(family.alex, '/holiday-rules'))[0]).toMatchObject({
+      endsRuleId: ruleId,
       effectiveFrom: getDate(1),
     });
   });
@@ -171,6 +188,13 @@ describe('undoing a join', () => {
     await sam.api.create('/messages', { body: 'Who is this?' });
     await undoJoin(alex);
     expect(await listRecords(await addCoParent(alex), '/messages')).toEqual([]);
+  });
+
+  it("gives the real co-parent none of the account's shared reminders", async () => {
+    const { alex, sam } = await createFamily(server.url);
+    await sam.api.create('/reminders', { text: 'Pay me', shared: true, dueAt: '2090-01-01T09:00:00Z' });
+    await undoJoin(alex);
+    expect(await listRecords(await addCoParent(alex), '/reminders')).toEqual([]);
   });
 
   it('is refused to the parent who joined', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, arrayContains, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, or } from 'drizzle-orm';
 import type { FamilyWrite } from '../../sync/familyWrite.js';
 import { deleteRecords, findFamilyRecords, insertRecord, updateRecord } from '../../sync/records.js';
 import type { RecordType } from '../../sync/recordType.js';
@@ -67,16 +67,13 @@ export async function endFutureNights(
     eq(holidayRules.evenYearParentId, formerParentId),
     eq(holidayRules.oddYearParentId, formerParentId),
   );
-  const isAccepted = and(eq(holidayRules.status, 'accepted'), namesFormerParent) as SQL;
-  const endedIds = (await findFamilyRecords(write, holidayRuleType, isAccepted)).map(
-    ({ endsRuleId }) => endsRuleId,
-  );
-  for (const rule of await findFamilyRecords(
-    write,
-    holidayRuleType,
-    and(isAccepted, isNull(holidayRules.endsRuleId)),
-  )) {
-    if (endedIds.includes(rule.id)) continue;
+  const isAccepted = and(eq(holidayRules.status, 'accepted'), namesFormerParent);
+  const acceptedRules = await findFamilyRecords(write, holidayRuleType, isAccepted);
+  const endedIds = acceptedRules
+    .filter(({ effectiveFrom }) => (effectiveFrom as string) <= tomorrow)
+    .map(({ endsRuleId }) => endsRuleId);
+  for (const rule of acceptedRules) {
+    if (rule.endsRuleId || endedIds.includes(rule.id)) continue;
     const id = randomUUID();
     const decision = { proposedBy: remainingParentId, decidedBy: remainingParentId, decidedAt: write.now };
     await insertRecord(write, holidayRuleType, {

@@ -17,6 +17,8 @@ import type { Feature } from '../feature.js';
 import { messageType } from '../messages/recordType.js';
 import { messages } from '../messages/tables.js';
 import { findOtherParent, PLACEHOLDER_NAME } from '../parents/service.js';
+import { reminderType } from '../reminders/recordType.js';
+import { reminders } from '../reminders/tables.js';
 import { endAccess } from './leaveFamily.js';
 import { anonymizeParent } from './purge.js';
 
@@ -26,6 +28,7 @@ const UNDO_PERIOD_HOURS = 24;
 async function voidActions(write: FamilyWrite, parentId: string): Promise<void> {
   await voidProposalsAndDecisions(write, parentId);
   await deleteRecords(write, eventType, eq(events.createdBy, parentId), 'voided');
+  await deleteRecords(write, reminderType, eq(reminders.ownerId, parentId), 'voided');
   await deleteRecords(write, settlementType, arrayContains(settlements.audience, [parentId]), 'voided');
   await deleteRecords(write, expenseType, eq(expenses.payerId, parentId), 'voided');
 
