@@ -4,10 +4,11 @@ import { defineReadRoutes } from '../../sync/readRoutes.js';
 import { defineWriteRoute } from '../../sync/writeRoute.js';
 import type { Feature } from '../feature.js';
 import { dismissConflict } from './conflicts.js';
+import { purgeChildEvents, purgeParentEvents } from './purge.js';
 import { eventConflictType, eventType, isEndingFrom } from './recordTypes.js';
 import { eventReminderJob } from './reminderJob.js';
 import { createEventSchema, deleteEventSchema, updateEventSchema } from './schemas.js';
-import { createEvent, deleteEvent, purgeChildEvents, purgeParentEvents, updateEvent } from './service.js';
+import { createEvent, deleteEvent, updateEvent } from './service.js';
 
 export const eventsFeature: Feature = {
   recordTypes: [eventType, eventConflictType],

@@ -1,4 +1,4 @@
-import { and, arrayContains, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { z } from 'zod';
 import { createFieldError } from '../../http/errors.js';
 import type { FamilyWrite } from '../../sync/familyWrite.js';
@@ -9,9 +9,7 @@ import {
   findRecords,
   getRecord,
   insertRecords,
-  updateRecord,
 } from '../../sync/records.js';
-import { activity } from '../../sync/tables.js';
 import type { MemberWrite } from '../../sync/writeRoute.js';
 import { assertChildIds } from '../children/service.js';
 import { reportReplacedEdit } from './conflicts.js';
@@ -35,7 +33,7 @@ async function findInSeries(write: MemberWrite, { seriesId }: EventRow, ids: str
   return findRecords(write, eventType, and(eq(events.seriesId, seriesId), inArray(events.id, ids)));
 }
 
-async function deleteEvents(write: FamilyWrite, ids: string[], action?: string): Promise<void> {
+export async function deleteEvents(write: FamilyWrite, ids: string[], action?: string): Promise<void> {
   await deleteRecords(write, eventType, inArray(events.id, ids), action);
   await deleteRecords(write, eventConflictType, inArray(eventConflicts.eventId, ids));
 }
@@ -107,45 +105,4 @@ export async function deleteEvent(write: MemberWrite, id: string, followingIds: 
     write,
     occurrences.map((occurrence) => occurrence.id),
   );
-}
-
-/** An event of this child alone is deleted, because an empty `childIds` would give it to the whole family. */
-export async function purgeChildEvents(write: FamilyWrite, childId: string): Promise<void> {
-  const rows = await write.db
-    .select()
-    .from(events)
-    .where(and(eq(events.familyId, write.family.id), arrayContains(events.childIds, [childId])));
-  const ownEventIds: string[] = [];
-  for (const event of rows) {
-    const childIds = event.childIds.filter((id) => id !== childId);
-    if (childIds.length === 0) ownEventIds.push(event.id);
-    else await updateRecord(write, eventType, event, { childIds }, 'purged');
-  }
-  await deleteEvents(write, ownEventIds, 'purged');
-  await write.db
-    .delete(activity)
-    .where(
-      and(
-        eq(activity.familyId, write.family.id),
-        eq(activity.recordType, eventType.name),
-        or(
-          inArray(activity.recordId, ownEventIds),
-          sql`coalesce(${activity.current}, ${activity.previous}) -> 'childIds' = ${JSON.stringify([childId])}::jsonb`,
-        ),
-      ),
-    );
-}
-
-/** The events stay with the family. The parent's own edit history and conflict notices go. */
-export async function purgeParentEvents(write: FamilyWrite, parentId: string): Promise<void> {
-  await deleteRecords(write, eventConflictType, eq(eventConflicts.parentId, parentId));
-  await write.db
-    .delete(activity)
-    .where(
-      and(
-        eq(activity.familyId, write.family.id),
-        eq(activity.recordType, eventType.name),
-        eq(activity.actorId, parentId),
-      ),
-    );
 }

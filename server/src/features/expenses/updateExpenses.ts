@@ -7,7 +7,7 @@ import { expenses, type ExpenseRow } from './tables.js';
 export async function updateExpenses(
   write: FamilyWrite,
   condition: SQL | undefined,
-  fields: Partial<Pick<ExpenseRow, 'status' | 'settlementId' | 'childId' | 'receiptPhotoId'>>,
+  fields: Partial<Pick<ExpenseRow, 'status' | 'disputeNote' | 'settlementId' | 'childId' | 'receiptPhotoId'>>,
   action: string,
 ): Promise<void> {
   const isMatch = and(eq(expenses.familyId, write.family.id), condition);

@@ -6,6 +6,7 @@ import { runFamilyWrite, type FamilyWrite } from '../../sync/familyWrite.js';
 import { deleteRecords, updateRecord } from '../../sync/records.js';
 import { activity, idempotencyKeys } from '../../sync/tables.js';
 import { accounts } from '../accounts/tables.js';
+import { deleteActivity } from '../activity/deleteActivity.js';
 import { childType } from '../children/recordType.js';
 import { RESTORE_PERIOD_DAYS } from '../children/service.js';
 import { children } from '../children/tables.js';
@@ -73,7 +74,7 @@ async function purgeChildren(context: AppContext, features: Feature[]): Promise<
     await runFamilyWrite(context, { familyId, actorId: null }, async (write) => {
       for (const feature of features) await feature.purgeChild?.(write, id);
       await deleteRecords(write, childType, eq(children.id, id), 'purged');
-      await write.db.delete(activity).where(and(eq(activity.familyId, familyId), eq(activity.recordId, id)));
+      await deleteActivity(write, eq(activity.recordId, id));
     });
   }
 }

@@ -7,11 +7,13 @@ import type { Reader } from '../../sync/audience.js';
 import { runFamilyWrite, type FamilyWrite } from '../../sync/familyWrite.js';
 import { deleteRecords, findFamilyRecords, updateRecord } from '../../sync/records.js';
 import { activity } from '../../sync/tables.js';
+import { deleteActivity } from '../activity/deleteActivity.js';
 import { voidProposalsAndDecisions } from '../custody/membership.js';
 import { eventType } from '../events/recordTypes.js';
 import { events } from '../events/tables.js';
 import { expenseType, settlementType } from '../expenses/recordTypes.js';
 import { expenses, settlements } from '../expenses/tables.js';
+import { updateExpenses } from '../expenses/updateExpenses.js';
 import { familyType } from '../families/recordType.js';
 import type { Feature } from '../feature.js';
 import { messageType } from '../messages/recordType.js';
@@ -36,15 +38,12 @@ async function voidActions(write: FamilyWrite, parentId: string): Promise<void> 
     eq(expenses.debtorId, parentId),
     inArray(expenses.status, ['accepted', 'disputed', 'settled']),
   );
-  for (const expense of await findFamilyRecords(write, expenseType, isAnswered)) {
-    await updateRecord(
-      write,
-      expenseType,
-      expense,
-      { status: 'pending', disputeNote: null, settlementId: null },
-      'voided',
-    );
-  }
+  await updateExpenses(
+    write,
+    isAnswered,
+    { status: 'pending', disputeNote: null, settlementId: null },
+    'voided',
+  );
   for (const message of await findFamilyRecords(
     write,
     messageType,
@@ -52,9 +51,7 @@ async function voidActions(write: FamilyWrite, parentId: string): Promise<void> 
   )) {
     await updateRecord(write, messageType, message, { readBy: [] }, 'voided');
   }
-  await write.db
-    .delete(activity)
-    .where(and(eq(activity.familyId, write.family.id), eq(activity.actorId, parentId)));
+  await deleteActivity(write, eq(activity.actorId, parentId));
 }
 
 export async function undoJoin(

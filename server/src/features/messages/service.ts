@@ -5,6 +5,7 @@ import type { FamilyWrite } from '../../sync/familyWrite.js';
 import { deleteRecords, findRecords, getRecord, insertRecord, updateRecord } from '../../sync/records.js';
 import { activity } from '../../sync/tables.js';
 import type { MemberWrite } from '../../sync/writeRoute.js';
+import { deleteActivity } from '../activity/deleteActivity.js';
 import { eventType } from '../events/recordTypes.js';
 import { expenseType } from '../expenses/recordTypes.js';
 import { notifyOtherParent } from '../notifications/notifyParent.js';
@@ -89,13 +90,5 @@ export async function markMessagesRead(write: MemberWrite, lastMessageId: string
 /** Only the author edits a message, so the parent's activity rows are exactly its earlier versions. */
 export async function purgeMessages(write: FamilyWrite, parentId: string): Promise<void> {
   await deleteRecords(write, messageType, eq(messages.authorId, parentId));
-  await write.db
-    .delete(activity)
-    .where(
-      and(
-        eq(activity.familyId, write.family.id),
-        eq(activity.recordType, messageType.name),
-        eq(activity.actorId, parentId),
-      ),
-    );
+  await deleteActivity(write, eq(activity.recordType, messageType.name), eq(activity.actorId, parentId));
 }

@@ -32,8 +32,6 @@ export const messages = pgTable(
   ],
 );
 
-export type MessageRow = typeof messages.$inferSelect;
-
 /** `readBy` never holds the author, so it is empty until the one recipient reads the message. */
 export function isUnreadBy(parentId: string): SQL {
   return sql`${messages.readBy} = '{}' and ${messages.authorId} <> ${parentId}`;
