@@ -45,7 +45,8 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: NAVY }],
     'expo-background-task',
-    'expo-localization',
+    // The text is English, so the layout must not mirror on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
   ],
 };

@@ -12,7 +12,7 @@ export interface PickedPhoto {
 
 /** A `fileName` names a file that outlives a restart. Its absolute path may change, so only the name is stored. */
 export interface PhotoService {
-  /** Resolves with no photos when the user cancels. */
+  /** Resolves with no photos when the user cancels, and at once with the photos of a pick that a restart interrupted. */
   pick(source: PhotoSource, maxCount: number): Promise<PickedPhoto[] | 'denied'>;
   readBytes(uri: string): Promise<Uint8Array>;
   /** Returns the uri of a temporary, upright JPEG that is never upscaled. Rejects if the image cannot be decoded. */

@@ -2,10 +2,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
+  type ImagePickerAsset,
   type ImagePickerOptions,
 } from 'expo-image-picker';
 import type { PhotoService, PhotoSource, PickedPhoto } from './PhotoService';
@@ -22,7 +24,26 @@ function removeIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+function toPickedPhoto({ uri, fileName, width, height, exif }: ImagePickerAsset): PickedPhoto {
+  return {
+    uri,
+    name: fileName ?? null,
+    byteCount: new File(uri).size,
+    pixelCount: width * height,
+    exifDate: typeof exif?.DateTimeOriginal === 'string' ? exif.DateTimeOriginal : null,
+  };
+}
+
+/** Android may kill the app while the camera is open. The next process receives the photo here, once. */
+async function takeInterruptedAssets(): Promise<ImagePickerAsset[] | null> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? result.assets : null;
+}
+
 async function pick(source: PhotoSource, maxCount: number): Promise<PickedPhoto[] | 'denied'> {
+  const interruptedAssets = await takeInterruptedAssets();
+  if (interruptedAssets) return interruptedAssets.map(toPickedPhoto);
+
   const isCamera = source === 'camera';
   const { granted } = await (isCamera
     ? requestCameraPermissionsAsync()
@@ -37,13 +58,7 @@ async function pick(source: PhotoSource, maxCount: number): Promise<PickedPhoto[
         allowsMultipleSelection: maxCount > 1,
         selectionLimit: maxCount,
       }));
-  return (assets ?? []).map(({ uri, fileName, width, height, exif }) => ({
-    uri,
-    name: fileName ?? null,
-    byteCount: new File(uri).size,
-    pixelCount: width * height,
-    exifDate: typeof exif?.DateTimeOriginal === 'string' ? exif.DateTimeOriginal : null,
-  }));
+  return (assets ?? []).map(toPickedPhoto);
 }
 
 async function compress(uri: string, maxSide: number): Promise<string> {
@@ -81,7 +96,8 @@ export function createExpoPhotoService(): PhotoService {
     },
     removeFile: async (fileName) => removeIfPresent(getFile(fileName)),
     async clearCaches() {
-      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+      // An interrupted photo is discarded too, so the next account does not receive it.
+      await Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache(), takeInterruptedAssets()]);
       for (const name of TEMPORARY_DIRECTORY_NAMES) removeIfPresent(new Directory(Paths.cache, name));
     },
   };
