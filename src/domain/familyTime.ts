@@ -1,8 +1,6 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import type { CalendarDate } from './calendarDate';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from './durations';
 
 /** HH:mm */
 export type ClockTime = string;
@@ -34,9 +32,12 @@ export function toWallTime(instant: string | number, zone: Zone): WallTime {
   return { date: text.slice(0, 10), time: text.slice(11, 16) };
 }
 
+/** The epoch milliseconds at which a clock in UTC shows this time. */
+export const toWallMs = ({ date, time }: WallTime): number => Date.parse(`${date}T${time}:00Z`);
+
 /** Returns an ISO 8601 instant. A repeated time is its first occurrence; a skipped time moves forward by the gap. */
-export function toInstant({ date, time }: WallTime, zone: Zone): string {
-  const wallMs = Date.parse(`${date}T${time}:00Z`);
+export function toInstant(wallTime: WallTime, zone: Zone): string {
+  const wallMs = toWallMs(wallTime);
   const [offsetBefore, offsetAfter] = [
     getOffsetMs(zone, wallMs - DAY_MS),
     getOffsetMs(zone, wallMs + DAY_MS),

@@ -1,14 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import type { Identity } from '../api/types';
+import { MINUTE_MS } from '../domain/durations';
 import type { PlatformServices } from '../services/PlatformServices';
 import { CACHE_KEY_PREFIX } from '../sync/cacheStorage';
 import { ScopedStorage } from '../sync/scopedStorage';
 import { SocketClient } from '../sync/SocketClient';
 import { SyncEngine } from '../sync/SyncEngine';
 import { createFamilyModules, type FamilyModules } from './familyModules';
-
-const MINUTE_MS = 60_000;
 
 export type MemberIdentity = Identity & { familyId: string };
 

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '../durations';
+
 const MAX_WRONG_TRY_COUNT = 5;
-const MINUTE_MS = 60_000;
 
 /** Whose PIN is tried: any child's, to enter child mode, or the parent's, to leave it. */
 export type PinKind = 'child' | 'parent';
@@ -11,7 +12,7 @@ export interface PinAttempts {
 
 export const NO_ATTEMPTS: PinAttempts = { wrongTryCount: 0, lastWrongTryMs: 0 };
 
-// The parent's lockouts grow, because a patient child could otherwise try every PIN in a weekend.
+// The parent's lockouts grow, because 1-minute lockouts allow all 10,000 PINs in 34 hours.
 const lockoutMinutes: Record<PinKind, number[]> = { child: [1], parent: [1, 5, 15] };
 
 export function addWrongTry({ wrongTryCount }: PinAttempts, nowMs: number): PinAttempts {

@@ -1,5 +1,6 @@
 import { addMonths, countDays, type CalendarDate } from '../calendarDate';
-import { toWallTime, type WallTime, type Zone } from '../familyTime';
+import { HOUR_MS } from '../durations';
+import { toWallMs, toWallTime, type WallTime, type Zone } from '../familyTime';
 import { getErrorText } from '../wording/errorText';
 import { listRepeats, MAX_SERIES_MONTH_COUNT, type Frequency } from './eventSeries';
 import {
@@ -10,7 +11,6 @@ import {
   type FamilyEvent,
 } from './eventTimes';
 
-const HOUR_MS = 3_600_000;
 const DEFAULT_START_TIME = '09:00';
 const UTC: Zone = { name: 'UTC', fallbackOffsetMinutes: 0 };
 
@@ -24,8 +24,6 @@ export interface EventDraft extends Omit<EventDetails, keyof EventTimes> {
   until: CalendarDate;
   isFollowingIncluded: boolean;
 }
-
-const toWallMs = ({ date, time }: WallTime): number => Date.parse(`${date}T${time}:00Z`);
 
 export function getDefaultEnd(start: WallTime): WallTime {
   return toWallTime(toWallMs(start) + HOUR_MS, UTC);

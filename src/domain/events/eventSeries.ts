@@ -21,7 +21,7 @@ const repeatRules = {
 export type Frequency = keyof typeof repeatRules;
 
 /** The same wall-clock times and number of days, starting on `date`. */
-export function moveToDate({ start, end, allDay }: EventWallTimes, date: CalendarDate): EventWallTimes {
+function moveToDate({ start, end, allDay }: EventWallTimes, date: CalendarDate): EventWallTimes {
   return {
     allDay,
     start: { ...start, date },

@@ -73,7 +73,3 @@ export function groupEventsByDate(
   }
   return eventsByDate;
 }
-
-export function listEventsOn(events: FamilyEvent[], date: CalendarDate, zone: Zone): FamilyEvent[] {
-  return groupEventsByDate(events, { from: date, to: date }, zone).get(date) ?? [];
-}

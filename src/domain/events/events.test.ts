@@ -1,7 +1,7 @@
 import { buildEvent } from '../../../test/eventFactories';
 import { createEventDraft, setStart, validateUntil } from './eventDraft';
 import { listRepeats, shiftOccurrence } from './eventSeries';
-import { getEventRange, groupEventsByDate, listEventsOn } from './eventTimes';
+import { getEventRange, groupEventsByDate } from './eventTimes';
 
 const createZone = (name) => ({ name, fallbackOffsetMinutes: 0 });
 const london = createZone('Europe/London');
@@ -26,7 +26,12 @@ describe('event dates', () => {
     ['Pacific/Auckland', '2027-01-09T15:00:00.000Z', '2027-01-10'],
     ['America/Los_Angeles', '2027-01-09T03:00:00.000Z', '2027-01-08'],
   ])('puts a timed event on the family date in %s', (name, start, date) => {
-    expect(listEventsOn([buildEvent({ start })], date, createZone(name))).toHaveLength(1);
+    const eventsByDate = groupEventsByDate(
+      [buildEvent({ start })],
+      { from: date, to: date },
+      createZone(name),
+    );
+    expect(eventsByDate.get(date)).toHaveLength(1);
   });
 
   it('lists an event on each of its days within the range', () => {

@@ -6,7 +6,7 @@ import { capitalize } from '../text';
 import type { Balance } from './balances';
 import type { Expense, ExpenseTerms } from './types';
 
-export const ALL_CHILDREN_LABEL = 'All children';
+const ALL_CHILDREN_LABEL = 'All children';
 
 /** Also names a deleted child, for as long as that child can be restored. */
 export function getChildLabel(childId: string | null, people: People): string {

@@ -1,12 +1,13 @@
 import type { Schemas } from '../../api/types';
 import { sortBy } from '../collections';
+import { MINUTE_MS } from '../durations';
 
 export type Message = Schemas['Message'];
 export type Attachment = NonNullable<Message['attachment']>;
 
 /** The server's snapshot and the cache both hold this many of the latest messages, with no gaps. */
 export const RECENT_MESSAGE_COUNT = 100;
-const EDIT_WINDOW_MS = 5 * 60_000;
+const EDIT_WINDOW_MS = 5 * MINUTE_MS;
 
 /** Orders messages as a string, and is the list route's cursor for the messages before this one. */
 export const getMessageCursor = ({ sentAt, id }: Message): string => `${sentAt}_${id}`;

@@ -2,6 +2,7 @@ import { addDays, createRange, listDates } from '../calendarDate';
 import { sortBy } from '../collections';
 import { listHandovers } from '../custody/handovers';
 import type { Schedule } from '../custody/types';
+import { MINUTE_MS } from '../durations';
 import { getEventAnchor, type FamilyEvent } from '../events/eventTimes';
 import { toInstant } from '../familyTime';
 import type { Formatter } from '../formatter';
@@ -9,7 +10,6 @@ import type { People } from '../people';
 import type { Reminder } from '../reminders';
 import type { LocalNotification, TimedNotification } from './types';
 
-const MINUTE_MS = 60_000;
 const DAY_MINUTES = 1440;
 const HANDOVER_EVE_TIME = '19:00';
 const HANDOVER_DAY_COUNT = 60;

@@ -1,4 +1,4 @@
-export const MAX_ZOOM_SCALE = 4;
+const MAX_ZOOM_SCALE = 4;
 
 export interface Zoom {
   scale: number;

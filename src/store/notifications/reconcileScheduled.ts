@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../domain/durations';
 import type { TimedNotification } from '../../domain/notifications/types';
 import type { NotificationService } from '../../services/notifications/NotificationService';
 
@@ -5,7 +6,7 @@ import type { NotificationService } from '../../services/notifications/Notificat
 const MAX_SCHEDULED_COUNT = 60;
 
 /** Android may deliver an alarm late. For this long after its time, a notification is left to arrive. */
-export const DELIVERY_GRACE_MS = 60 * 60_000;
+export const DELIVERY_GRACE_MS = HOUR_MS;
 
 /** Makes the device's scheduled notifications match `plan`, which is soonest first, and touches only what differs. */
 export async function reconcileScheduled(

@@ -1,13 +1,12 @@
+import { getWindowStart } from './getWindowStart';
 import type { RetentionRules } from './types';
-
-const DAY_MS = 86_400_000;
 
 function keepRecentDates<TRecord>(
   getDate: (record: TRecord) => string,
   dayCount: number,
 ): (records: TRecord[], nowMs: number) => TRecord[] {
   return (records, nowMs) => {
-    const firstDate = new Date(nowMs - dayCount * DAY_MS).toISOString().slice(0, 10);
+    const firstDate = getWindowStart(nowMs, dayCount).slice(0, 10);
     return records.filter((record) => getDate(record) >= firstDate);
   };
 }

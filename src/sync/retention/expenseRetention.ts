@@ -1,12 +1,13 @@
+import { isOpen } from '../../domain/expenses/expenseList';
+import { getWindowStart } from './getWindowStart';
 import type { RetentionRules } from './types';
 
-const RETENTION_MS = 92 * 24 * 60 * 60 * 1000;
+const WINDOW_DAY_COUNT = 92;
 
 export const expenseRetention: RetentionRules = {
-  // Every unsettled expense stays, whatever its age, because the balance is their sum.
-  expenses: (expenses, nowMs) =>
-    expenses.filter(
-      ({ status, date }) =>
-        (status !== 'settled' && status !== 'withdrawn') || Date.parse(date) >= nowMs - RETENTION_MS,
-    ),
+  // Every open expense stays, whatever its age, because the balance is their sum.
+  expenses: (expenses, nowMs) => {
+    const windowStartMs = Date.parse(getWindowStart(nowMs, WINDOW_DAY_COUNT));
+    return expenses.filter((expense) => isOpen(expense) || Date.parse(expense.date) >= windowStartMs);
+  },
 };
