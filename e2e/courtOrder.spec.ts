@@ -61,11 +61,7 @@ const boundaries = [
   ['2028-11-23T12:00:00Z', 'Thanksgiving in an even year', 'Tonight you’re at Mum’s house'],
   ['2028-12-19T19:00:00Z', '19 December in an even year', 'Tonight you’re at Mum’s house'],
   ['2028-12-20T18:00:00Z', '20 December in an even year', 'Tonight you’re at Dad’s house'],
-  [
-    '2028-12-28T11:59:00Z',
-    'just before noon on 28 December',
-    'Now at Dad’s. Tonight you’re at Mum’s house',
-  ],
+  ['2028-12-28T11:59:00Z', 'just before noon on 28 December', 'Now at Dad’s. Tonight you’re at Mum’s house'],
   ['2028-12-28T12:00:00Z', 'noon on 28 December', 'Tonight you’re at Mum’s house'],
 ] as const;
 
@@ -86,6 +82,8 @@ test("shows a court order, entered through the screens, on the child's dashboard
   for (const [instant, name, expectedText] of boundaries) {
     await server.setClock(instant);
     await Promise.all([childPhone.page.waitForResponse(/\/sync/), childPhone.restart()]);
-    await expect(childPhone.getByRole('heading', /^Tonight/).locator('..'), name).toHaveText(expectedText, { useInnerText: true });
+    await expect(childPhone.getByRole('heading', /^Tonight/).locator('..'), name).toHaveText(expectedText, {
+      useInnerText: true,
+    });
   }
 });

@@ -1,6 +1,6 @@
 import express, { type Express, type RequestHandler } from 'express';
 import type { AppContext } from '../context.js';
-import { createSessionFinder } from '../features/accounts/sessions.js';
+import { findSession } from '../features/accounts/sessions.js';
 import { assertAccess } from './access.js';
 import { parseInput } from './parseInput.js';
 import type { Route } from './route.js';
@@ -25,11 +25,12 @@ function createHandler(context: AppContext, route: Route): RequestHandler {
 }
 
 export function mountRoutes(app: Express, context: AppContext, routes: Route[]): void {
-  const findSession = createSessionFinder(context);
-
   for (const route of routes) {
     const authorize: RequestHandler = async (request, response, next) => {
-      const session = await findSession(request.get('Authorization')?.replace(/^Bearer /, '') ?? '');
+      const session = await findSession(
+        context.db,
+        request.get('Authorization')?.replace(/^Bearer /, '') ?? '',
+      );
       assertAccess(session, route.access, request.get('Family-Id'));
       response.locals.session = session;
       next();

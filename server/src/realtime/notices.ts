@@ -29,7 +29,7 @@ function mergeEvents(events: SocketEvent[]): SocketEvent[] {
 export async function publishNotice({ pool, logger }: AppContext, notice: Notice): Promise<void> {
   const payload = notice.kind === 'changed' ? { ...notice, events: mergeEvents(notice.events) } : notice;
   await pool
-    .query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify(payload)])
+    .query({ name: 'publish_notice', text: 'select pg_notify($1, $2)' }, [CHANNEL, JSON.stringify(payload)])
     .catch((error: Error) => logger.warn({ reason: error.message }, 'notice not published'));
 }
 

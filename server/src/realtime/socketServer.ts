@@ -18,6 +18,11 @@ const MAX_FRAME_BYTES = 32 * 1024;
 const FRAMES_PER_MINUTE = 600;
 const CLOSE_POLICY_VIOLATION = 1008;
 
+// Not a closure, which would keep each upgrade request in memory for as long as its socket.
+function destroyStream(this: Duplex): void {
+  this.destroy();
+}
+
 export async function startSocketServer(
   context: AppContext,
   httpServer: Server,
@@ -71,7 +76,7 @@ export async function startSocketServer(
   }
 
   httpServer.on('upgrade', (request, stream, head) => {
-    stream.on('error', () => stream.destroy());
+    stream.on('error', destroyStream);
     handleUpgrade(request, stream, head).catch(() => stream.destroy());
   });
 

@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import type { Database } from '../db/client.js';
+import { prepareOnce, runTransaction } from '../db/transaction.js';
 import { families, type FamilyRow } from '../features/families/tables.js';
 import { parents, type ParentRow } from '../features/parents/tables.js';
 import { createAccessRevokedError } from '../http/access.js';
@@ -27,12 +28,26 @@ interface WriteOptions {
 }
 
 /** Incrementing the revision locks the family row, so a family's writes commit in revision order. */
-async function beginWrite(context: AppContext, db: Database, options: WriteOptions): Promise<FamilyWrite> {
-  const [family] = await db
+const getLockStatement = prepareOnce((db) =>
+  db
     .update(families)
     .set({ revision: sql`${families.revision} + 1` })
-    .where(eq(families.id, options.familyId))
-    .returning();
+    .where(eq(families.id, sql.placeholder('familyId')))
+    .returning()
+    .prepare('lock_family'),
+);
+
+const getParentsStatement = prepareOnce((db) =>
+  db
+    .select()
+    .from(parents)
+    .where(eq(parents.familyId, sql.placeholder('familyId')))
+    .prepare('list_parents'),
+);
+
+async function beginWrite(context: AppContext, db: Database, options: WriteOptions): Promise<FamilyWrite> {
+  const { familyId } = options;
+  const [family] = await getLockStatement(db).execute({ familyId });
   if (!family) throw createAccessRevokedError();
 
   const now = context.clock.now().toISOString();
@@ -40,7 +55,7 @@ async function beginWrite(context: AppContext, db: Database, options: WriteOptio
     ...context,
     db,
     family,
-    parents: await db.select().from(parents).where(eq(parents.familyId, family.id)),
+    parents: await getParentsStatement(db).execute({ familyId }),
     actorId: options.actorId,
     now,
     editedAt: options.editedAt && options.editedAt < now ? options.editedAt : now,
@@ -54,7 +69,7 @@ export async function runFamilyWrite<TResult>(
   options: WriteOptions,
   apply: (write: FamilyWrite) => Promise<TResult>,
 ): Promise<TResult> {
-  const { write, result } = await context.db.transaction(async (transaction) => {
+  const { write, result } = await runTransaction(context.pool, async (transaction) => {
     const write = await beginWrite(context, transaction, options);
     const result = await apply(write);
     await saveChanges(write);

@@ -1,7 +1,9 @@
+import { sql } from 'drizzle-orm';
+import { prepareOnce } from '../db/transaction.js';
 import { ALL_PARENTS, type Audience } from './audience.js';
 import type { FamilyWrite } from './familyWrite.js';
 import type { BaseRow, RecordType } from './recordType.js';
-import { activity, changes } from './tables.js';
+import { changes, type activity } from './tables.js';
 
 export interface Change {
   type: RecordType;
@@ -14,15 +16,18 @@ export interface Change {
   audience: Audience;
 }
 
-// PostgreSQL accepts 65,535 parameters per statement.
-const INSERT_BATCH_SIZE = 2000;
-
-function splitIntoBatches<TRow>(rows: TRow[]): TRow[][] {
-  const batchCount = Math.ceil(rows.length / INSERT_BATCH_SIZE);
-  return Array.from({ length: batchCount }, (_, index) =>
-    rows.slice(index * INSERT_BATCH_SIZE, (index + 1) * INSERT_BATCH_SIZE),
-  );
-}
+/** Both lists travel as JSON, so one statement serves any number of rows. */
+const getSaveStatement = prepareOnce((db) => {
+  const savedActivity = db.$with('saved_activity', {}).as(sql`
+    insert into activity (family_id, actor_id, record_type, record_id, action, previous, current, audience, created_at)
+    select * from jsonb_to_recordset(${sql.placeholder('activityRows')}) as rows (
+      "familyId" uuid, "actorId" uuid, "recordType" text, "recordId" uuid, action text,
+      previous jsonb, current jsonb, audience text[], "createdAt" timestamptz)`);
+  const changeRows = sql`
+    select * from jsonb_to_recordset(${sql.placeholder('changeRows')}) as rows (
+      "familyId" uuid, revision bigint, "recordType" text, "recordId" uuid, audience text[])`;
+  return db.with(savedActivity).insert(changes).select(changeRows).prepare('save_changes');
+});
 
 function getChangeRows({ family, changes: changeList }: FamilyWrite): (typeof changes.$inferInsert)[] {
   const rowsByRecord = new Map<string, typeof changes.$inferInsert>();
@@ -57,6 +62,9 @@ function getActivityRows(write: FamilyWrite): (typeof activity.$inferInsert)[] {
 }
 
 export async function saveChanges(write: FamilyWrite): Promise<void> {
-  for (const rows of splitIntoBatches(getChangeRows(write))) await write.db.insert(changes).values(rows);
-  for (const rows of splitIntoBatches(getActivityRows(write))) await write.db.insert(activity).values(rows);
+  if (write.changes.length === 0) return;
+  await getSaveStatement(write.db).execute({
+    changeRows: JSON.stringify(getChangeRows(write)),
+    activityRows: JSON.stringify(getActivityRows(write)),
+  });
 }

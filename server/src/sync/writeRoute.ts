@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../context.js';
+import { prepareOnce } from '../db/transaction.js';
 import { createAccessRevokedError, type MemberSession } from '../http/access.js';
 import { idSchema, instantSchema } from '../http/fields.js';
 import { parseInput } from '../http/parseInput.js';
@@ -25,6 +26,20 @@ export const writeHeadersSchema = z.object({ 'idempotency-key': idSchema });
 
 type WriteResponse = z.infer<typeof writeResponseSchema>;
 
+const getKeyStatement = prepareOnce((db) =>
+  db
+    .insert(idempotencyKeys)
+    .values({
+      familyId: sql.placeholder('familyId'),
+      actorId: sql.placeholder('actorId'),
+      key: sql.placeholder('idempotencyKey'),
+      response: sql.placeholder('response'),
+      createdAt: sql.placeholder('now'),
+    })
+    .onConflictDoNothing()
+    .prepare('store_idempotency_key'),
+);
+
 /** Runs `apply` at most once per `idempotencyKey`. A repeated key returns the stored response. */
 export function runMemberWrite(
   context: AppContext,
@@ -40,10 +55,13 @@ export function runMemberWrite(
     if (reader.role === 'parent' && !isActiveParent) throw createAccessRevokedError();
 
     const response = { revision: write.family.revision, serverTime: write.now };
-    const inserted = await write.db
-      .insert(idempotencyKeys)
-      .values({ familyId, actorId, key: idempotencyKey, response, createdAt: write.now })
-      .onConflictDoNothing();
+    const inserted = await getKeyStatement(write.db).execute({
+      familyId,
+      actorId,
+      idempotencyKey,
+      response,
+      now: write.now,
+    });
     if (inserted.rowCount === 1) {
       await apply({ ...write, reader });
       return response;

@@ -1,6 +1,7 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { getOnlyRow, type Database } from '../../db/client.js';
+import { prepareOnce } from '../../db/transaction.js';
 import type { Session } from '../../http/access.js';
 import { publishNotice } from '../../realtime/notices.js';
 import { children } from '../children/tables.js';
@@ -52,16 +53,20 @@ function toSession({
   };
 }
 
-/** The lookup runs on every request, so it is one prepared statement. */
-export function createSessionFinder({ db }: AppContext): (token: string) => Promise<Session | undefined> {
-  const statement = selectSessions(db, eq(sessions.tokenHash, sql.placeholder('tokenHash'))).prepare(
-    'find_session',
-  );
-  return async (token) => (await statement.execute({ tokenHash: hashToken(token) })).map(toSession)[0];
+const getByTokenStatement = prepareOnce((db) =>
+  selectSessions(db, eq(sessions.tokenHash, sql.placeholder('tokenHash'))).prepare('find_session'),
+);
+
+export async function findSession(db: Database, token: string): Promise<Session | undefined> {
+  return (await getByTokenStatement(db).execute({ tokenHash: hashToken(token) })).map(toSession)[0];
 }
 
+const getByIdsStatement = prepareOnce((db) =>
+  selectSessions(db, sql`${sessions.id} = any(${sql.placeholder('ids')})`).prepare('find_sessions_by_ids'),
+);
+
 export async function findSessionsByIds(db: Database, ids: string[]): Promise<Session[]> {
-  return (await selectSessions(db, sql`${sessions.id} = any(${sql.param(ids)})`)).map(toSession);
+  return (await getByIdsStatement(db).execute({ ids })).map(toSession);
 }
 
 export async function getIdentity({ db, clock }: AppContext, sessionId: string): Promise<Identity> {
