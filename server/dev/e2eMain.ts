@@ -19,7 +19,7 @@ function extendApp(app: Express): void {
   app.get('/dev/pushes', (_request, response) => response.json(server.pushSender.sends));
   app.get('/dev/clock', (_request, response) => response.json({ now: server.context.clock.now() }));
   app.post('/dev/history', express.json(), async (request, response) => {
-    await addHistory(server.context, request.body.familyId, request.body.seed);
+    await addHistory(server.context, request.body.familyId, request.body.dayCount, request.body.seed);
     response.end();
   });
   app.post('/dev/clock', express.json(), async (request, response) => {

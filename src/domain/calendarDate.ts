@@ -57,6 +57,9 @@ export const getWeekday = (date: CalendarDate): number =>
   (((getDayNumber(date) + EPOCH_WEEKDAY) % 7) + 7) % 7;
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  // Most steps stay among the 28 days that every month has, and need no Date.
+  const day = getDayOfMonth(date) + dayCount;
+  if (day >= 1 && day <= 28) return createDate(getYear(date), getMonth(date), day);
   return fromLocalDate(addDaysToDate(toLocalNoon(date), dayCount));
 }
 

@@ -42,8 +42,9 @@ const relativeDayNames: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today'
 
 /** Formats dates and times in the device's locale and the family's time zone. */
 export class Formatter {
-  // Constructing an Intl.DateTimeFormat is far slower than using one.
+  // On Hermes every Intl call crosses into native code. A Formatter lives for one day, which bounds both caches.
   private readonly intlFormats = new Map<string, Intl.DateTimeFormat>();
+  private readonly texts = new Map<string, string>();
 
   constructor(
     readonly locale: DeviceLocale,
@@ -128,10 +129,14 @@ export class Formatter {
   }
 
   private formatUtc(cacheKey: string, options: Intl.DateTimeFormatOptions, instant: string): string {
+    const cachedText = this.texts.get(cacheKey + instant);
+    if (cachedText) return cachedText;
     const intlFormat =
       this.intlFormats.get(cacheKey) ??
       new Intl.DateTimeFormat(this.locale.languageTag, { ...options, timeZone: 'UTC' });
     this.intlFormats.set(cacheKey, intlFormat);
-    return intlFormat.format(new Date(instant));
+    const text = intlFormat.format(new Date(instant));
+    this.texts.set(cacheKey + instant, text);
+    return text;
   }
 }

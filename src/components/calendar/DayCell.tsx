@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { getDayOfMonth, type CalendarDate } from '../../domain/calendarDate';
-import { createThemedStyles, radii } from '../../theme';
-import { AppText } from '../AppText';
+import { createThemedStyles, radii, typography } from '../../theme';
 import { Touchable } from '../Touchable';
 
 const MAX_DOT_COUNT = 3;
+const DISC_SIZE = 30;
 
 interface DayCellProps {
   date: CalendarDate;
@@ -18,6 +18,7 @@ interface DayCellProps {
   onPress?(date: CalendarDate): void;
 }
 
+/** A month has up to 42 of these, so a plain day is one text inside its control. */
 export function DayCell({
   date,
   label,
@@ -30,19 +31,14 @@ export function DayCell({
 }: DayCellProps): ReactElement {
   const styles = useStyles();
   const isFaded = (isOutsideMonth || isDisabled) && !isSelected;
-  const plainColor = isFaded ? 'textSecondary' : 'text';
+  const discName = isSelected ? 'selected' : isToday ? 'today' : null;
   const content = (
     <>
       {isFaded && <View style={styles.veil} />}
-      <View style={[styles.disc, isToday && styles.today, isSelected && styles.selected]}>
-        <AppText
-          variant={isFaded ? 'body' : 'rowTitle'}
-          color={isSelected ? 'onAccent' : isToday ? 'onPrimary' : plainColor}
-          maxFontSizeMultiplier={1.3}
-        >
-          {getDayOfMonth(date)}
-        </AppText>
-      </View>
+      {discName && <View style={[styles.disc, styles[`${discName}Disc`]]} />}
+      <Text maxFontSizeMultiplier={1.3} style={styles[`${discName ?? (isFaded ? 'faded' : 'plain')}Number`]}>
+        {getDayOfMonth(date)}
+      </Text>
       {eventCount > 0 && (
         <View style={styles.dots}>
           {Array.from({ length: Math.min(eventCount, MAX_DOT_COUNT) }, (_, index) => (
@@ -74,9 +70,13 @@ export function DayCell({
 const useStyles = createThemedStyles((colors) => ({
   cell: { flex: 1, height: 52, alignItems: 'center', justifyContent: 'center' },
   veil: { position: 'absolute', inset: 0, backgroundColor: colors.card, opacity: 0.55 },
-  disc: { width: 30, height: 30, borderRadius: radii.round, alignItems: 'center', justifyContent: 'center' },
-  today: { backgroundColor: colors.primary },
-  selected: { backgroundColor: colors.accent, borderWidth: 2, borderColor: colors.navy },
+  disc: { position: 'absolute', width: DISC_SIZE, height: DISC_SIZE, borderRadius: radii.round },
+  todayDisc: { backgroundColor: colors.primary },
+  selectedDisc: { backgroundColor: colors.accent, borderWidth: 2, borderColor: colors.navy },
+  plainNumber: { ...typography.rowTitle, color: colors.text },
+  fadedNumber: { ...typography.body, color: colors.textSecondary },
+  todayNumber: { ...typography.rowTitle, color: colors.onPrimary },
+  selectedNumber: { ...typography.rowTitle, color: colors.onAccent },
   dots: { position: 'absolute', bottom: 4, flexDirection: 'row', gap: 3 },
   dot: { width: 5, height: 5, borderRadius: radii.round, backgroundColor: colors.primary },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isInRange, type CalendarDate, type DateRange } from '../../domain/calendarDate';
 import type { CalendarDay } from '../../domain/custody/calendarDays';
@@ -21,6 +21,26 @@ interface MonthGridProps {
   onPressDate?(date: CalendarDate): void;
 }
 
+const WeekdayLetters = memo(function WeekdayLetters(): ReactElement {
+  const formatter = useFormatter();
+  return (
+    <View aria-hidden style={styles.week}>
+      {formatter.listWeekdays().map((weekday) => (
+        <AppText
+          key={weekday}
+          variant="captionStrong"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={1.3}
+          style={styles.weekday}
+        >
+          {formatter.formatWeekday(weekday, 'weekdayNarrow')}
+        </AppText>
+      ))}
+    </View>
+  );
+});
+
 export function MonthGrid({
   month,
   days,
@@ -36,20 +56,7 @@ export function MonthGrid({
   // Rows and cells are keyed by position, so changing the month updates them and mounts nothing.
   return (
     <View style={styles.grid}>
-      <View aria-hidden style={styles.week}>
-        {formatter.listWeekdays().map((weekday) => (
-          <AppText
-            key={weekday}
-            variant="captionStrong"
-            color="textSecondary"
-            isCentered
-            maxFontSizeMultiplier={1.3}
-            style={styles.weekday}
-          >
-            {formatter.formatWeekday(weekday, 'weekdayNarrow')}
-          </AppText>
-        ))}
-      </View>
+      <WeekdayLetters />
       {weeks.map((week, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           <WeekBands days={week} people={people} />

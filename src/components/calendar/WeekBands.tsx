@@ -15,13 +15,13 @@ export function WeekBands({ days, people }: { days: CalendarDay[]; people: Peopl
   const colors = useColors();
   return (
     <View aria-hidden style={styles.layer}>
-      {listRuns(days, (day) => JSON.stringify(day.households)).map((run) => (
-        <View key={run.startIndex} style={[styles.band, getRunPosition(run)]}>
-          {run.first.households.map(({ parentId }) => {
+      {listRuns(days, (day) => JSON.stringify(day.households)).map((run, runIndex) => (
+        <View key={runIndex} style={[styles.band, getRunPosition(run)]}>
+          {run.first.households.map(({ parentId }, laneIndex) => {
             const parent = parentId ? people.getParent(parentId) : null;
             return (
               <View
-                key={parentId}
+                key={laneIndex}
                 style={[styles.lane, parent && { backgroundColor: getParentTint(parent.color, colors) }]}
               >
                 {parent && (
