@@ -191,11 +191,16 @@ describe('GET /archive', () => {
     return { files, readText: (name) => Buffer.from(files[name]).toString() };
   }
 
-  it('holds every message and album photo', async () => {
+  it('holds every message', async () => {
     const { alex } = await seedDemoFamily(server.url, server.context.clock.now());
-    const { files, readText } = await downloadArchive(alex);
-    const [photo] = await listRecords(alex, '/photos');
+    const { readText } = await downloadArchive(alex);
     expect(JSON.parse(readText('messages.json'))).toHaveLength((await listRecords(alex, '/messages')).length);
+  });
+
+  it("holds an album photo's file", async () => {
+    const { alex } = await seedDemoFamily(server.url, server.context.clock.now());
+    const { files } = await downloadArchive(alex);
+    const [photo] = await listRecords(alex, '/photos');
     expect(Buffer.from(files[`photos/${photo.id}.jpg`])).toEqual(
       readFileSync(server.context.fileStore.getPath(photo.storageKey)),
     );

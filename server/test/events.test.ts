@@ -68,16 +68,23 @@ describe('POST /events', () => {
     expect(rows.map(({ title }) => title).sort()).toEqual(['Family', 'Mia']);
   });
 
-  it('leaves an old event out of the snapshot and serves it from the list', async () => {
+  async function createParentWithOldEvent() {
     const { alex } = await createFamily(server.url);
     await alex.api.create(
       '/events',
       buildEvent({ start: getInstant(-100 * DAY_MS), end: getInstant(-90 * DAY_MS) }),
     );
-    expect((await alex.api.call('GET', '/sync')).records.events).toBeUndefined();
-    expect((await alex.api.call('GET', `/events?endsFrom=${getInstant(-95 * DAY_MS)}`)).records).toHaveLength(
-      1,
-    );
+    return alex;
+  }
+
+  it('leaves an old event out of the snapshot', async () => {
+    const { api } = await createParentWithOldEvent();
+    expect((await api.call('GET', '/sync')).records.events).toBeUndefined();
+  });
+
+  it('serves an old event from the list', async () => {
+    const { api } = await createParentWithOldEvent();
+    expect((await api.call('GET', `/events?endsFrom=${getInstant(-95 * DAY_MS)}`)).records).toHaveLength(1);
   });
 });
 
@@ -225,14 +232,23 @@ describe('event reminders', () => {
 });
 
 describe('purging a child', () => {
-  it("deletes the child's own events with their history, and keeps shared ones", async () => {
+  async function purgeMiaFromEvents() {
     const { id: familyId, alex, miaId, leoId } = await createFamily(server.url);
     const ownId = await alex.api.create('/events', buildEvent({ childIds: [miaId] }));
     await alex.api.create('/events', buildEvent({ childIds: [miaId, leoId] }));
     await runFamilyWrite(server.context, { familyId, actorId: null }, (write) =>
       eventsFeature.purgeChild(write, miaId),
     );
+    return { alex, leoId, ownId };
+  }
+
+  it('keeps only the events that the child shared with a sibling', async () => {
+    const { alex, leoId } = await purgeMiaFromEvents();
     expect((await alex.api.call('GET', '/events')).records).toMatchObject([{ childIds: [leoId] }]);
+  });
+
+  it("deletes the history of the child's own events", async () => {
+    const { alex, ownId } = await purgeMiaFromEvents();
     expect((await alex.api.call('GET', `/activity?recordId=${ownId}`)).records).toEqual([]);
   });
 });

@@ -18,12 +18,15 @@ async function createThread() {
 }
 
 describe('sending', () => {
-  it('acknowledges message.send and tells the recipient', async () => {
+  it('acknowledges message.send', async () => {
+    const socket = await openSocket((await createFamily(server.url)).alex.api);
+    expect((await socket.sendCommand('message.send', { id: randomUUID(), body: 'Hello' })).status).toBe(200);
+  });
+
+  it('tells the recipient of message.send', async () => {
     const { alex, sam } = await createFamily(server.url);
     const [alexSocket, samSocket] = [await openSocket(alex.api), await openSocket(sam.api)];
-    expect((await alexSocket.sendCommand('message.send', { id: randomUUID(), body: 'Hello' })).status).toBe(
-      200,
-    );
+    await alexSocket.sendCommand('message.send', { id: randomUUID(), body: 'Hello' });
     await expect.poll(() => samSocket.frames.map(({ type }) => type)).toContain('message.new');
   });
 

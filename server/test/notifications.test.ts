@@ -118,14 +118,22 @@ describe('the follow-up e-mail', () => {
     expect(listFollowUps(sam)).toEqual([]);
   });
 
-  it('is not sent for a proposal that was seen, and the proposer learns nothing', async () => {
+  async function proposeAndMarkSeen() {
     const family = await createConfirmedFamily();
     const { createdAt } = await family.sam.api.call('GET', `/patterns/${await propose(family)}`);
     const { revision } = await family.alex.api.call('GET', '/sync');
     await family.sam.api.call('PUT', '/notifications/proposals-seen', { until: createdAt });
     await runJobsAfter(server, HOUR_MS);
-    expect(listFollowUps(family.sam)).toEqual([]);
-    expect((await family.alex.api.call('GET', '/sync')).revision).toBe(revision);
+    return { ...family, revision };
+  }
+
+  it('is not sent for a proposal that was seen', async () => {
+    expect(listFollowUps((await proposeAndMarkSeen()).sam)).toEqual([]);
+  });
+
+  it('is cancelled without a change that the proposer could sync', async () => {
+    const { alex, revision } = await proposeAndMarkSeen();
+    expect((await alex.api.call('GET', '/sync')).revision).toBe(revision);
   });
 
   it('is not sent to an unconfirmed address', async () => {

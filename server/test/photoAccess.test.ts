@@ -39,17 +39,23 @@ describe('an album photo', () => {
     ]);
   });
 
-  it('is hidden from another family and from a request without a session', async () => {
+  it('is hidden from another family', async () => {
     const id = await addPhoto(alex);
     expect(await getDownloadStatus((await createSoleParent(server.url)).api, id)).toBe(404);
-    expect((await fetch(`${server.url}/photos/${id}`)).status).toBe(401);
   });
 
-  it('can be viewed, but not deleted, on a child session', async () => {
-    const id = await addPhoto(alex);
+  it('is refused to a request without a session', async () => {
+    expect((await fetch(`${server.url}/photos/${await addPhoto(alex)}`)).status).toBe(401);
+  });
+
+  it('can be viewed on a child session', async () => {
     const tablet = await pairChildDevice(alex, family.miaId);
-    expect(await getDownloadStatus(tablet, id)).toBe(200);
-    expect((await tablet.request('DELETE', `/photos/${id}`)).status).toBe(403);
+    expect(await getDownloadStatus(tablet, await addPhoto(alex))).toBe(200);
+  });
+
+  it('cannot be deleted on a child session', async () => {
+    const tablet = await pairChildDevice(alex, family.miaId);
+    expect((await tablet.request('DELETE', `/photos/${await addPhoto(alex)}`)).status).toBe(403);
   });
 
   it('emits photo.added', async () => {

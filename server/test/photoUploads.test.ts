@@ -85,9 +85,13 @@ describe('a stored photo', () => {
     expect([exif, xmp, iptc, stored.includes('Secret')]).toEqual([undefined, undefined, undefined, false]);
   });
 
-  it('has a long side of 2048 px and a 400 px thumbnail', async () => {
+  it('has a long side of 2048 px', async () => {
     const { body } = await upload(await createImage('png', 1500, 3000));
     expect(body).toMatchObject({ width: 1024, height: 2048, storageKey: expect.any(String) });
+  });
+
+  it('has a 400 px thumbnail', async () => {
+    const { body } = await upload(await createImage('png', 1500, 3000));
     expect(await sharp(await download(body.id, 'thumbnail')).metadata()).toMatchObject({
       format: 'jpeg',
       width: 400,

@@ -12,7 +12,7 @@ export interface WallTime {
 
 export interface Zone {
   name: string;
-  /** The offset from the last sync. It stands in where the device rejects `name`, as iOS does for Asia/Kolkata. */
+  /** The offset from the last sync. It is used where the device rejects `name`, as iOS does for Asia/Kolkata. */
   fallbackOffsetMinutes: number;
 }
 

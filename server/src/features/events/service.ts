@@ -85,7 +85,7 @@ export async function updateEvent(
       following.map((edit) => edit.id),
     )),
   ];
-  // One notice stands for the whole series.
+  // At most one conflict is reported for the whole series.
   let hasReportedConflict = false;
   for (const { id, seenUpdatedAt, ...times } of edits) {
     const occurrence = occurrences.find((candidate) => candidate.id === id);
