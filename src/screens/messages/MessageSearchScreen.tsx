@@ -5,37 +5,49 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { TextField } from '../../components/form/TextField';
+import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ParentAvatar } from '../../components/ParentAvatar';
 import { ScreenFrame, useContentStyle } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
+import { Touchable } from '../../components/Touchable';
 import type { Message } from '../../domain/messages/thread';
 import { usePeople } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
 import type { ScreenProps } from '../../navigation/types';
+import { useParentNavigation } from '../../navigation/useParentNavigation';
 import { spacing } from '../../theme';
-import { AttachmentCard } from './AttachmentCard';
 import { OlderPageStatus } from './OlderPageStatus';
 import { useMessageSearch } from './useMessageSearch';
 
 const MAX_SEARCH_LENGTH = 200;
 
 function SearchResult({ message }: { message: Message }): ReactElement {
+  const navigation = useParentNavigation();
   const author = usePeople().getParent(message.authorId);
   const sentText = useFormatter().formatInstant(message.sentAt);
+  const heading = [author.label, sentText, message.editedAt && 'edited'].filter(Boolean).join(' · ');
   return (
-    <Card>
-      <Row gap="sm">
-        <ParentAvatar parent={author} size="small" />
-        <AppText variant="detailStrong" color="textSecondary">
-          {[author.label, sentText, message.editedAt && 'edited'].filter(Boolean).join(' · ')}
-        </AppText>
-      </Row>
-      {message.attachment && <AttachmentCard attachment={message.attachment} />}
-      <AppText selectable>{message.body}</AppText>
-    </Card>
+    <Touchable
+      label={`${heading}: ${message.body}`}
+      onPress={() => navigation.navigate('MessageDay', { messageId: message.id, sentAt: message.sentAt })}
+    >
+      <Card>
+        <Row gap="sm">
+          <ParentAvatar parent={author} size="small" />
+          <Row isFlexible>
+            <AppText variant="detailStrong" color="textSecondary">
+              {heading}
+            </AppText>
+          </Row>
+          {message.attachment && <Icon name="attach" size={18} />}
+          <Icon name="chevron-forward" size={18} />
+        </Row>
+        <AppText>{message.body}</AppText>
+      </Card>
+    </Touchable>
   );
 }
 

@@ -141,6 +141,19 @@ describe('search', () => {
     expect(screen.getByText('Old shoes')).toBeOnTheScreen();
   });
 
+  it('opens a match among the other messages of its day', async () => {
+    const sentAt = '2025-03-01T10:00:00.000Z';
+    const match = buildMessage({ body: 'Old shoes', sentAt });
+    const reply = buildMessage({ body: 'Size 3', sentAt });
+    await search({
+      'GET /messages': ({ query }) => ({
+        data: { records: query.search ? [match] : query.from ? [reply, match] : [], nextCursor: null },
+      }),
+    });
+    await press(/Old shoes$/);
+    expect(await screen.findByText('Size 3')).toBeOnTheScreen();
+  });
+
   it('falls back to the cache while offline, and says so', async () => {
     await search({});
     expect(screen.getByText('New shoes')).toBeOnTheScreen();
