@@ -63,7 +63,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
         name="text"
         label="Reminder"
         icon="alarm-outline"
-        placeholder="Sign the school trip form"
+        placeholder="e.g. Sign the school trip form"
         limits={fieldLimits.createReminder.text}
         returnKeyType="done"
       />

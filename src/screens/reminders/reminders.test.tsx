@@ -52,6 +52,17 @@ describe('reminders', () => {
     expect(screen.getByRole('switch', { name: 'Shared' })).toBeDisabled();
   });
 
+  it('loads a finished reminder that is older than the cache into its day', async () => {
+    const reminder = buildReminder({ done: true, dueAt: '2026-10-15T09:00:00.000Z' });
+    await renderApp({
+      responders: { 'GET /reminders': () => ({ data: { records: [reminder], nextCursor: null } }) },
+    });
+    await press('Calendar', 'tab');
+    for (let monthCount = 0; monthCount < 3; monthCount++) await press('Previous month');
+    await press(/^Thursday,? 15 October/);
+    expect(await screen.findByText('Sign the form')).toBeOnTheScreen();
+  });
+
   it('deletes after a confirmation', async () => {
     await openReminders([buildReminder()]);
     await press(/^Sign the form/);
