@@ -5,6 +5,8 @@ export function createTestNotificationService(permission = 'granted') {
   const scheduled = new Map();
   const presented = [];
   const tapListeners = new Set<(target) => void>();
+  // As on a phone, a tap without a listener is delivered to the next one.
+  let pendingTarget;
   const service: NotificationService = {
     getPermission: async () => permission,
     requestPermission: jest.fn(async () => (permission = 'granted')),
@@ -16,6 +18,8 @@ export function createTestNotificationService(permission = 'granted') {
     clear: async () => scheduled.clear(),
     subscribeToTaps(listener) {
       tapListeners.add(listener);
+      if (pendingTarget) listener(pendingTarget);
+      pendingTarget = undefined;
       return () => tapListeners.delete(listener);
     },
     registerBackgroundTask: jest.fn(),
@@ -24,6 +28,9 @@ export function createTestNotificationService(permission = 'granted') {
     ...service,
     scheduled,
     presented,
-    tap: (target) => tapListeners.forEach((listener) => listener(target)),
+    tap(target) {
+      if (tapListeners.size === 0) pendingTarget = target;
+      tapListeners.forEach((listener) => listener(target));
+    },
   };
 }

@@ -104,6 +104,14 @@ describe('in child mode', () => {
     expect(isInChildMode()).toBe(true);
   });
 
+  it('returns the parent to Home after a notification tap', async () => {
+    const { services } = await renderChildMode();
+    act(() => services.notifications.tap({ screen: 'Messages' }));
+    await press('Exit child mode');
+    await typePin(PARENT_PIN);
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
   it('lets a sibling take over with their own PIN', async () => {
     await renderChildMode();
     await press('Switch child');
