@@ -23,23 +23,23 @@ export function Notice({ text, tone = 'danger', children }: NoticeProps): ReactE
   const colors = useColors();
   if (!text) return null;
   return (
-    <Row
+    <Column
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
-      gap="sm"
       style={[styles.notice, { backgroundColor: colors.tones[tone].surface }]}
     >
-      <Icon name={icons[tone]} size={18} color={tone} />
-      <Column gap="sm" isFlexible>
+      <Row gap="sm" style={styles.message}>
+        <Icon name={icons[tone]} size={18} color={tone} />
         <AppText variant="subhead" color={tone}>
           {text}
         </AppText>
-        {children}
-      </Column>
-    </Row>
+      </Row>
+      {children}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'flex-start', padding: spacing.md, borderRadius: radii.control },
+  notice: { padding: spacing.md, borderRadius: radii.control },
+  message: { alignItems: 'flex-start' },
 });

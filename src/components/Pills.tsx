@@ -36,7 +36,12 @@ export function Pill({ option, role, isSelected, isOnHeader, onPress }: PillProp
       style={styles.target}
     >
       <View style={[styles.pill, surface]}>
-        <AppText variant="detailStrong" color={color} numberOfLines={1}>
+        <AppText
+          variant="detailStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={isOnHeader ? 1.5 : 2}
+        >
           {option.emoji ? `${option.emoji} ${option.label}` : option.label}
         </AppText>
       </View>
@@ -77,7 +82,12 @@ export function PillGroup<TValue>({
     </View>
   );
   return isOnHeader ? (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
       {group}
     </ScrollView>
   ) : (
@@ -86,13 +96,15 @@ export function PillGroup<TValue>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scroller: { flexGrow: 0 },
+  // It takes the header's gutters, so the pills scroll to the edge of the screen.
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  scrollerContent: { paddingHorizontal: spacing.lg },
   group: { flexDirection: 'row', columnGap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
   target: {
     minHeight: touchTarget.parent,
     minWidth: touchTarget.parent,
-    maxWidth: 240,
+    maxWidth: 280,
     justifyContent: 'center',
   },
   pill: {

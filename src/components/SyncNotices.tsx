@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { getErrorText } from '../domain/wording/errorText';
 import { useFamilyScope, useSyncState } from '../hooks/useFamily';
+import { selectHasFamily } from '../store/selectors';
 import type { Mutation } from '../sync/mutation';
 import { createThemedStyles, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -65,6 +66,7 @@ function StuckNotice({ mutation }: { mutation: Mutation }): ReactElement {
 export function SyncNotices(): ReactElement {
   const styles = useStyles();
   const isOnline = useSyncState((state) => state.isOnline);
+  const hasCache = useSyncState(selectHasFamily);
   const refusal = useSyncState((state) => state.refusals[0]);
   const stuckMutation = useSyncState((state) =>
     state.queue.find(
@@ -74,7 +76,7 @@ export function SyncNotices(): ReactElement {
   );
   return (
     <>
-      {!isOnline && (
+      {!isOnline && hasCache && (
         <Row aria-live="polite" gap="sm" style={styles.banner}>
           <Icon name="cloud-offline-outline" size={14} color="warning" />
           <AppText variant="captionStrong" color="warning" maxFontSizeMultiplier={1.5}>

@@ -22,7 +22,6 @@ const sharedColors = {
   warmGlow: 'rgba(245, 166, 35, 0.09)',
   coolGlow: 'rgba(0, 212, 170, 0.08)',
   inputBorder: '#8190A5',
-  scrim: 'rgba(8, 23, 48, 0.6)',
   dangerSolid: '#B42318',
   successSolid: '#17703C',
   nightSky: ['#081730', '#1E4A8A'] as const,
@@ -47,6 +46,9 @@ export const lightColors = {
   onPrimary: '#FFFFFF',
   link: '#1E4A8A',
   shadow: '0 2px 8px rgba(15, 41, 82, 0.07)',
+  scrim: 'rgba(8, 23, 48, 0.6)',
+  /** Behind the top corners of a page sheet. */
+  sheetBackdrop: '#081730',
   tones: {
     neutral: { text: '#526177', surface: '#E8EEF9' },
     success: { text: '#17703C', surface: '#D5F5E3' },
@@ -76,6 +78,8 @@ export const darkColors: Colors = {
   onPrimary: '#0F2952',
   link: '#9CC2FF',
   shadow: '0 2px 8px rgba(0, 0, 0, 0.25)',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  sheetBackdrop: '#000000',
   tones: {
     neutral: { text: '#BCC9DC', surface: '#1E3A5F' },
     success: { text: '#7FDDA4', surface: '#12372A' },

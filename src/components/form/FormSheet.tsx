@@ -62,7 +62,7 @@ export function FormSheet<TValues extends FieldValues>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: Platform.OS === 'ios' ? colors.background : colors.nightSky[0] },
+  backdrop: { flex: 1, backgroundColor: Platform.OS === 'ios' ? colors.background : colors.sheetBackdrop },
   sheet: {
     flex: 1,
     borderTopLeftRadius: radii.hero,

@@ -25,7 +25,7 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthParamLis
       header={
         <ScreenHeader
           title="Create an account"
-          subtitle="Each parent has their own."
+          subtitle="Each parent has their own"
           onBack={navigation.goBack}
         />
       }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { useOpenProposals } from '../../hooks/useCustody';
@@ -20,7 +21,7 @@ export function NoScheduleCard(): ReactElement | null {
 
   if (people.children.length > 0 && unscheduledIds.length === 0) return null;
   return (
-    <Card>
+    <Card style={styles.card}>
       {people.children.length === 0 ? (
         <NoChildrenState />
       ) : (
@@ -33,3 +34,6 @@ export function NoScheduleCard(): ReactElement | null {
     </Card>
   );
 }
+
+// The empty state has its own padding.
+const styles = StyleSheet.create({ card: { padding: 0 } });

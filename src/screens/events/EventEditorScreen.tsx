@@ -67,7 +67,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
         name="title"
         label="Title"
         icon="calendar-outline"
-        placeholder="Swimming lesson"
+        placeholder="e.g. Swimming lesson"
         limits={fieldLimits.createEvent.title}
         returnKeyType="done"
       />

@@ -4,7 +4,6 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatter } from '../../hooks/useFamilyTime';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
 import { AddEventRow } from './AddEventRow';
-import { EventConflicts } from './EventConflicts';
 import { EventRow } from './EventRow';
 import { useEventsByDate } from './useEvents';
 
@@ -15,7 +14,6 @@ export function TodayEvents(): ReactElement {
 
   return (
     <>
-      <EventConflicts />
       <SectionHeader
         title="Today"
         action={{

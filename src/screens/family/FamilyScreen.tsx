@@ -33,7 +33,11 @@ export function FamilyScreen(): ReactElement {
       header={
         <ScreenHeader
           title={family.name}
-          subtitle={`Two homes · ${formatCount(children.length, 'child', 'children')}`}
+          subtitle={
+            children.length > 0
+              ? `Two homes · ${formatCount(children.length, 'child', 'children')}`
+              : 'Two homes'
+          }
           hasGlow
         />
       }

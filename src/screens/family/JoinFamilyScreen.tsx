@@ -37,7 +37,7 @@ export function JoinFamilyScreen(): ReactElement {
       header={
         <ScreenHeader
           title="Join a family"
-          subtitle="Use the code from your co-parent."
+          subtitle="Use the code from your co-parent"
           onBack={navigation.goBack}
         />
       }

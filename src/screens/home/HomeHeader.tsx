@@ -31,7 +31,7 @@ export function HomeHeader(): ReactElement {
             icon="happy-outline"
             label="Child mode"
             onPress={() => navigation.navigate('EnterChildMode')}
-          />{' '}
+          />
           <IconButton
             icon="settings-outline"
             label="Settings"

@@ -5,6 +5,7 @@ import { TileGrid } from '../../components/Tile';
 import { usePeople } from '../../hooks/useFamily';
 import { NoScheduleCard } from '../custody/NoScheduleCard';
 import { OpenProposals } from '../custody/proposal/OpenProposals';
+import { EventConflicts } from '../events/EventConflicts';
 import { TodayEvents } from '../events/TodayEvents';
 import { BalanceTile } from '../expenses/BalanceTile';
 import { DeletedChildren } from '../family/DeletedChildren';
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
   const { hasCoParent } = usePeople();
   return (
     <Screen header={<HomeHeader />} isHeaderScrolling>
+      <EventConflicts />
       <DeletedChildren isByCoParentOnly />
       <FormerParentNotices />
       <NoScheduleCard />

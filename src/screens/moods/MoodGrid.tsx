@@ -34,7 +34,7 @@ export function MoodGrid({ range, checkins }: { range: DateRange; checkins: Mood
   }
 
   return (
-    <Card tabIndex={0}>
+    <Card role="group" aria-label="Daily moods" tabIndex={0}>
       <AppText role="heading" variant="section">
         {formatter.formatDateRange(range)}
       </AppText>

@@ -66,7 +66,7 @@ export function MoodHistoryScreen(): ReactElement {
   return (
     <PerChildScreen
       title="Mood history"
-      subtitle={`The last ${HISTORY_DAY_COUNT} days.`}
+      subtitle={`The last ${HISTORY_DAY_COUNT} days`}
       renderContent={(child) => <ChildMoods child={child} />}
     />
   );

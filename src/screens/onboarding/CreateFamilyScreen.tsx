@@ -44,7 +44,7 @@ export function CreateFamilyScreen({
         <StepHeader
           stepNumber={1}
           title="Your family"
-          subtitle="You can change these later."
+          subtitle="You can change these later"
           onBack={navigation.goBack}
         />
       }
@@ -54,7 +54,7 @@ export function CreateFamilyScreen({
         name="name"
         label="Family name"
         icon="home-outline"
-        placeholder="Oak Family"
+        placeholder="e.g. Oak Family"
         limits={fieldLimits.createFamily.name}
         autoCapitalize="words"
         returnKeyType="next"

@@ -17,7 +17,7 @@ export function FamilySetupScreen({
   const session = useSessionController();
   return (
     <Screen
-      header={<ScreenHeader title="Set up your family" subtitle="It takes about two minutes." hasGlow />}
+      header={<ScreenHeader title="Set up your family" subtitle="It takes about two minutes" hasGlow />}
     >
       <SessionNotice />
       <EmptyState icon="heart" text="One of you creates the family, and the other joins with a code." />

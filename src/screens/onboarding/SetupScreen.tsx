@@ -36,7 +36,7 @@ function ChildrenStep({ onDone }: StepProps): ReactElement {
         <StepHeader
           stepNumber={2}
           title={isAdding ? 'Add a child' : 'Your children'}
-          subtitle="Each child gets their own simple view."
+          subtitle="Each child gets their own simple view"
         />
       }
     >
@@ -76,7 +76,7 @@ function ChildrenStep({ onDone }: StepProps): ReactElement {
 function PatternStep({ onDone }: StepProps): ReactElement {
   const patternForm = usePatternForm(onDone);
   return (
-    <Screen header={<StepHeader stepNumber={3} title="Set pattern" subtitle="Each square is one night." />}>
+    <Screen header={<StepHeader stepNumber={3} title="Set pattern" subtitle="Each square is one night" />}>
       <PatternFields {...patternForm} />
       <Button title="Do this later" variant="text" onPress={onDone} />
     </Screen>
@@ -87,7 +87,7 @@ function InviteStep({ onDone }: StepProps): ReactElement {
   return (
     <Screen
       header={
-        <StepHeader stepNumber={4} title="Invite your co-parent" subtitle="They'll see the same calendar." />
+        <StepHeader stepNumber={4} title="Invite your co-parent" subtitle="They'll see the same calendar" />
       }
     >
       <InviteCard />

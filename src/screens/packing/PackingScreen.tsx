@@ -68,7 +68,7 @@ export function PackingScreen(): ReactElement {
   return (
     <PerChildScreen
       title="Packing lists"
-      subtitle="One list for each handover."
+      subtitle="One list for each handover"
       renderContent={(child) => <ChildLists childId={child.id} />}
     />
   );

@@ -9,7 +9,7 @@ export function RoutinesHubTile(): ReactElement {
       icon="sunny"
       tone="success"
       title="Routines"
-      detail="The same in both homes"
+      detail="For both homes"
       onPress={() => navigation.navigate('Routines')}
     />
   );

@@ -63,7 +63,7 @@ export function RoutinesScreen({ route }: ScreenProps<'Routines'>): ReactElement
   return (
     <PerChildScreen
       title="Routines"
-      subtitle="The same steps in both homes."
+      subtitle="The same steps in both homes"
       initialChildId={route.params?.childId}
       renderContent={(child) => <ChildRoutines childId={child.id} />}
     />

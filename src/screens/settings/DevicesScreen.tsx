@@ -1,15 +1,16 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
+import { sortBy } from '../../domain/collections';
 import { useFamilyScope } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
 import { useRequest } from '../../hooks/useRequest';
@@ -37,11 +38,10 @@ function DeviceRow({
           isCurrent ? (
             <Badge text="This phone" tone="success" />
           ) : (
-            <Button
-              title="Sign out"
+            <IconButton
+              icon="log-out-outline"
               label={`Sign out ${deviceName}`}
-              variant="secondary"
-              isCompact
+              variant="tinted"
               onPress={() => setIsConfirming(true)}
             />
           )
@@ -67,7 +67,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactElem
       header={
         <ScreenHeader
           title="Signed-in devices"
-          subtitle="Your co-parent can't see this list."
+          subtitle="Your co-parent can't see this list"
           onBack={navigation.goBack}
         />
       }
@@ -77,7 +77,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactElem
       {data && (
         <>
           <RowGroup>
-            {data.records.map((device) => (
+            {sortBy(data.records, ({ isCurrent }) => Number(!isCurrent)).map((device) => (
               <DeviceRow key={device.id} device={device} onEnded={reload} />
             ))}
           </RowGroup>

@@ -39,7 +39,7 @@ export function NotificationSettingsScreen({
       header={
         <ScreenHeader
           title="Notifications"
-          subtitle="Only you see these settings."
+          subtitle="Only you see these settings"
           onBack={navigation.goBack}
         />
       }

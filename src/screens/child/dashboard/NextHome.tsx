@@ -41,10 +41,10 @@ export function NextHome({ handover, sleepCount }: { handover: Handover; sleepCo
     <Row style={styles.strip}>
       <House size={isOlder ? 36 : 46} color={people.getParent(handover.toParentId).color} />
       <Column gap="none" isFlexible accessible>
-        <AppText variant={isOlder ? 'subhead' : 'body'} color="onDarkSecondary">
+        <AppText variant={isOlder ? 'subhead' : 'body'} color="onDarkSecondary" maxFontSizeMultiplier={1.5}>
           {getHomeName(people, handover.toParentId)} house
         </AppText>
-        <AppText variant={isOlder ? 'section' : 'heading'} color="onDark">
+        <AppText variant={isOlder ? 'section' : 'heading'} color="onDark" maxFontSizeMultiplier={1.5}>
           {formatSleeps(sleepCount, isOlder)}
         </AppText>
         {isOlder && (

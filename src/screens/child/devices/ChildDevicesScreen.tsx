@@ -61,7 +61,7 @@ export function ChildDevicesScreen(): ReactElement {
   return (
     <PerChildScreen
       title="Children’s devices"
-      subtitle="Either parent can unpair one."
+      subtitle="Either parent can unpair one"
       renderContent={(child) => <ChildDevices child={child} />}
     />
   );

@@ -25,7 +25,7 @@ export function PairDeviceScreen({
 
   return (
     <Screen
-      header={<ScreenHeader title="Hello!" subtitle="Let’s set up your view." onBack={navigation.goBack} />}
+      header={<ScreenHeader title="Hello!" subtitle="Let’s set up your view" onBack={navigation.goBack} />}
     >
       <EmptyState
         icon="key-outline"

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import { PillGroup } from '../../../components/Pills';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { DateRange } from '../../../domain/calendarDate';
@@ -54,21 +55,21 @@ export function CalendarHeader({
         </>
       }
     >
-      <Row>
-        <Column isFlexible>
-          {children.length > 1 && (
-            <PillGroup
-              isOnHeader
-              label="Child"
-              options={childOptions}
-              value={childId}
-              onChange={onChangeChild}
-            />
-          )}
-        </Column>
+      <Row gap="lg" isWrapping style={styles.filters}>
+        {children.length > 1 && (
+          <PillGroup
+            isOnHeader
+            label="Child"
+            options={childOptions}
+            value={childId}
+            onChange={onChangeChild}
+          />
+        )}
         <PillGroup isOnHeader label="View" options={viewOptions} value={view} onChange={onChangeView} />
       </Row>
       <AddMenu isVisible={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </ScreenHeader>
   );
 }
+
+const styles = StyleSheet.create({ filters: { justifyContent: 'space-between', rowGap: 0 } });

@@ -43,7 +43,7 @@ export function Legend({ days }: { days: CalendarDay[] }): ReactElement {
         </Entry>
       ))}
       {splitCount > 0 && (
-        <Entry text={`Children apart ${splitCount}`}>
+        <Entry text={`Children apart ${formatCount(splitCount, 'night')}`}>
           <View style={[styles.swatch, styles.split]} />
         </Entry>
       )}

@@ -9,12 +9,13 @@ import { ListRow } from '../../../components/ListRow';
 import type { CalendarDate } from '../../../domain/calendarDate';
 import { groupBy } from '../../../domain/collections';
 import type { Household } from '../../../domain/custody/custodyStatus';
+import { getNightDate } from '../../../domain/custody/custodyStatus';
 import { resolveNight } from '../../../domain/custody/resolveNight';
 import type { Night } from '../../../domain/custody/types';
 import { toWallTime } from '../../../domain/familyTime';
 import { capitalize } from '../../../domain/text';
 import { usePeople, useSchedule } from '../../../hooks/useFamily';
-import { useFormatter } from '../../../hooks/useFamilyTime';
+import { useFormatter, useNow } from '../../../hooks/useFamilyTime';
 import { useProposalText } from '../../../hooks/useProposalText';
 import { useParentNavigation } from '../../../navigation/useParentNavigation';
 import { createThemedStyles, radii, spacing } from '../../../theme';
@@ -53,6 +54,7 @@ export function HouseholdCard({
   const styles = useStyles();
   const people = usePeople();
   const schedule = useSchedule();
+  const nightDate = getNightDate(useNow());
   const names = people.formatChildNames(childIds);
   if (!parentId) {
     return (
@@ -77,7 +79,7 @@ export function HouseholdCard({
       <View style={[styles.banner, { backgroundColor: parent.color }]}>
         <Column gap="xs" isFlexible style={styles.text}>
           <AppText variant="overline" color="onDark">
-            This night
+            {date === nightDate ? 'Tonight' : 'Overnight'}
           </AppText>
           <AppText variant="heading" color="onDark">
             {names} {childIds.length > 1 ? 'are' : 'is'} with {parent.objectLabel}

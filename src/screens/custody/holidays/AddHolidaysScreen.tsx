@@ -57,6 +57,8 @@ export function AddHolidaysScreen(): ReactElement {
 
   return (
     <FormSheet
+      // A new key opens the fields at the top, wherever the templates were scrolled to.
+      key={draft ? 'fields' : 'templates'}
       title="Add holidays"
       subtitle={draft ? 'They are accepted together.' : 'Pick a starting point; you can change it all.'}
       control={form.control}

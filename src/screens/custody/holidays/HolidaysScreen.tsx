@@ -99,7 +99,7 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>): ReactEl
       header={
         <ScreenHeader
           title="Holidays"
-          subtitle="They come before the usual pattern."
+          subtitle="They come before the usual pattern"
           onBack={navigation.goBack}
           actions={<IconButton icon="add" label="Add holidays" onPress={addHolidays} />}
         />

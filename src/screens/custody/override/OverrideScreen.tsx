@@ -93,7 +93,7 @@ export function OverrideScreen({ route }: ScreenProps<'Override'>): ReactElement
             name="name"
             label="Name (optional)"
             icon="pricetag-outline"
-            placeholder="Summer holidays"
+            placeholder="e.g. Summer holidays"
             limits={fieldLimits.proposeOverride.name}
             returnKeyType="done"
           />

@@ -34,7 +34,7 @@ export function LocationField({ name }: { name: string }): ReactElement {
       name={name}
       label="Handover place (optional)"
       icon="location-outline"
-      placeholder="School gate"
+      placeholder="e.g. School gate"
       limits={fieldLimits.proposeOverride.handoverLocation}
       returnKeyType="done"
     />
