@@ -1,60 +1,63 @@
 // Captures screens into screenshots/<variant>/. Usage: capture.ts [scene name pattern] [comma-separated variants]
-import { chromium } from '@playwright/test';
+import { chromium, type Browser, type Page } from '@playwright/test';
 import { chromiumPath } from '../../playwright.config';
-import { createAccount, createSoleParent } from '../../server/dev/factories';
+import type { TestFamily } from '../../server/dev/factories';
 import { seedDemoFamily } from '../../server/dev/seed/seedDemoFamily';
-import { launchPhone, START_TIME } from '../support/fixtures';
+import { START_TIME } from '../support/fixtures';
 import { TestServer } from '../support/TestServer';
+import { lengthenNames } from './lengthenNames';
+import { runScene } from './runScene';
+import type { Scene } from './scene';
 import { scenes } from './scenes';
+import { applyVariant, variants } from './variants';
 
-const variants = {
-  light: {},
-  dark: { colorScheme: 'dark' },
-  narrow: { viewport: { width: 320, height: 640 } },
-};
+const CONCURRENT_SCENE_COUNT = 4;
+const SETTLE_MS = 200;
 
-async function captureScene(browser, server, family, scene, variantName) {
-  const accountFactories = {
-    alex: () => family.alex,
-    sam: () => family.sam,
-    nobody: () => undefined,
-    newAccount: () => createAccount(server.url),
-    empty: () => createSoleParent(server.url),
-  };
-  const phone = await launchPhone(browser, server, await accountFactories[scene.user ?? 'alex'](), {
-    deviceScaleFactor: 2,
-    ...variants[variantName],
-  });
-  phone.page.setDefaultTimeout(10_000);
-  phone.page.on('pageerror', (error) => console.error(`${scene.name}: ${error.stack}`));
-  await phone.getByRole('heading').first().waitFor();
-
-  async function capture(name: string) {
-    await phone.page.waitForTimeout(300);
-    await phone.page.screenshot({ path: `screenshots/${variantName}/${scene.name}-${name}.png` });
+/** Runs each scene once, and captures each of its screens in all of `variantNames`. */
+async function captureScenes(
+  environment: { browser: Browser; server: TestServer; demoFamily: TestFamily },
+  selectedScenes: Scene[],
+  variantNames: string[],
+) {
+  async function onCapture(page: Page, name: string) {
+    await page.waitForTimeout(SETTLE_MS);
+    for (const variantName of variantNames) {
+      await applyVariant(page, variants[variantName]);
+      await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+    }
+    await applyVariant(page, variants.light);
   }
 
-  try {
-    await scene.run({ server, phone, family, capture });
-  } catch (error) {
-    await capture('failure');
-    console.error(`${scene.name} (${variantName}): ${error.message}`);
-    process.exitCode = 1;
+  const contextOptions = { deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 2) };
+  const queue = [...selectedScenes];
+  async function drainQueue() {
+    for (let scene = queue.shift(); scene; scene = queue.shift()) {
+      await runScene(scene, { ...environment, contextOptions, onCapture }).catch((error) => {
+        console.error(`${scene.name} (${variantNames}): ${error.message}`);
+        process.exitCode = 1;
+      });
+    }
   }
-  await phone.page.context().close();
+  await Promise.all(Array.from({ length: CONCURRENT_SCENE_COUNT }, drainQueue));
 }
 
-async function captureAll(scenePattern = '', variantNames = Object.keys(variants).join()) {
+async function captureAll(scenePattern = '', variantList = Object.keys(variants).join()) {
+  const selectedScenes = scenes.filter(({ name }) => new RegExp(scenePattern).test(name));
+  const variantNames = variantList.split(',');
   const [server, browser] = await Promise.all([
     TestServer.start(),
     chromium.launch({ executablePath: chromiumPath }),
   ]);
   try {
     await server.setClock(START_TIME);
-    const family = await seedDemoFamily(server.url, await server.getNow());
-    for (const variantName of variantNames.split(',')) {
-      for (const scene of scenes.filter(({ name }) => new RegExp(scenePattern).test(name)))
-        await captureScene(browser, server, family, scene, variantName);
+    for (const hasLongNames of [false, true]) {
+      const names = variantNames.filter((name) => variants[name].hasLongNames === hasLongNames);
+      if (names.length === 0) continue;
+      const demoFamily = await seedDemoFamily(server.url, await server.getNow());
+      if (hasLongNames) await lengthenNames(demoFamily);
+      const familyScenes = selectedScenes.filter(({ user }) => !hasLongNames || !user || user === 'sam');
+      await captureScenes({ browser, server, demoFamily }, familyScenes, names);
     }
   } finally {
     await Promise.all([browser.close(), server.stop()]);

@@ -35,6 +35,7 @@ export const eventScenes: Scene[] = [
   },
   {
     name: 'events-conflict',
+    user: 'newFamily',
     async run({ phone, family: { alex, sam }, capture }) {
       const id = await sam.api.create('/events', {
         title: 'Party',
@@ -48,6 +49,8 @@ export const eventScenes: Scene[] = [
       const seenUpdatedAt = (await sam.api.call('GET', `/events/${id}`)).updatedAt;
       await alex.api.call('PATCH', `/events/${id}`, { title: 'Party at the farm' });
       await sam.api.call('PATCH', `/events/${id}`, { title: 'Party at the pool', seenUpdatedAt });
+      await phone.getButton('See the event').waitFor();
+      await capture('home');
       await phone.press('See the event');
       await capture('notice');
       await sam.api.call('DELETE', `/events/${id}`);

@@ -16,6 +16,9 @@ export const messageScenes: Scene[] = [
       await phone.fill('Words to find', 'the');
       await phone.getByRole('progressbar').waitFor({ state: 'hidden' });
       await capture('search');
+      await phone.press(/: Done\. The receipt/);
+      await capture('day');
+      await phone.press('Back');
       await phone.press('Back');
 
       await phone.setOffline(true);
