@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { accounts } from '../src/features/accounts/tables.js';
 import { createDatabaseIfMissing, developmentDatabaseUrl } from './database.js';
 import { TEST_CHILD_PIN, TEST_PASSWORD } from './factories.js';
@@ -25,7 +25,14 @@ try {
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
 
   const isSeeded = (await server.context.db.$count(accounts, eq(accounts.email, DEMO_EMAILS.alex))) > 0;
-  if (!isSeeded) await seedDemoFamily(server.url, new Date(), DEMO_EMAILS);
+  if (!isSeeded) {
+    await seedDemoFamily(server.url, new Date(), DEMO_EMAILS);
+    // A sign-in link would clear the printed password of an unconfirmed address.
+    await server.context.db
+      .update(accounts)
+      .set({ emailConfirmedAt: new Date().toISOString() })
+      .where(inArray(accounts.email, Object.values(DEMO_EMAILS)));
+  }
 
   console.log(`App:    ${environment.APP_LINK_URL}
 API:    ${environment.PUBLIC_URL}

@@ -21,6 +21,7 @@ export function renderPage(title: string, content: Html): string {
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <link rel="icon" href="data:," />
         <title>${title} · Twinporch</title>
         ${styles}
       </head>
