@@ -4,6 +4,7 @@ import { eventScenes } from './eventScenes';
 import { expenseScenes } from './expenseScenes';
 import { messageScenes } from './messageScenes';
 import { photoScenes } from './photoScenes';
+import { recordScenes } from './recordScenes';
 import { settingsScenes } from './settingsScenes';
 
 export const scenes = [
@@ -14,4 +15,5 @@ export const scenes = [
   ...expenseScenes,
   ...photoScenes,
   ...childScenes,
+  ...recordScenes,
 ];
