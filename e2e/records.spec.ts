@@ -68,6 +68,7 @@ test('prints a crowded six-week month on one page', async ({ family, openPhone }
     await family.alex.api.create('/events', {
       title: 'W'.repeat(80),
       start: '2027-05-31T10:00:00Z',
+      end: null,
       allDay: false,
     });
   const phone = await openPhone(family.alex);

@@ -12,11 +12,15 @@ export async function shareFile(phone: Phone, buttonName: string | RegExp) {
   return download.path();
 }
 
-/** Presses a button that prints, and returns the tab that holds the printed document. */
+/** Presses a button that prints, and returns a tab that holds the printed document. */
 export async function openPrintTab(phone: Phone, buttonName: string): Promise<Page> {
   const [tab] = await Promise.all([phone.page.waitForEvent('popup'), phone.press(buttonName)]);
   await tab.waitForLoadState();
-  return tab;
+  // Chromium makes no PDF of a tab whose print dialog is open.
+  const copy = await tab.context().newPage();
+  await copy.setContent(await tab.content());
+  await tab.close();
+  return copy;
 }
 
 export async function verifyFile(page: Page, serverUrl: string, buffer: Buffer) {

@@ -4,6 +4,7 @@ import { PillGroup, type Option } from '../../components/Pills';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ExpenseFilter } from '../../domain/expenses/expenseList';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
+import { ShareExpensesButton } from '../records/export/ShareExpensesButton';
 import { BalanceCard } from './BalanceCard';
 
 const filterOptions: Option<ExpenseFilter>[] = [
@@ -32,6 +33,7 @@ export function ExpensesHeader({ filter, onFilterChange, onSettle }: ExpensesHea
             label="Spending"
             onPress={() => navigation.navigate('Spending')}
           />
+          <ShareExpensesButton />
           <IconButton icon="add" label="Add expense" onPress={() => navigation.navigate('ExpenseEditor')} />
         </>
       }
