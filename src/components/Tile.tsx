@@ -31,7 +31,7 @@ export function Tile({
       style={[styles.tile, { backgroundColor: useColors().tones[tone].surface }]}
     >
       <Icon name={icon} size={22} color={tone} />
-      <AppText variant="section" numberOfLines={3} maxFontSizeMultiplier={1.5} style={styles.title}>
+      <AppText variant="section" maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
       </AppText>
       <AppText variant="detail" color="textSecondary">

@@ -4,7 +4,7 @@ import type { People } from '../../domain/people';
 import { formatCount } from '../../domain/text';
 
 /** "with Alex", "no schedule", or "Mia with Alex, Leo with Sam". */
-export function describeHouseholds({ households }: CalendarDay, people: People): string {
+function describeHouseholds({ households }: CalendarDay, people: People): string {
   const descriptions = households.map(({ parentId, childIds }) => {
     const owner = parentId ? `with ${people.getParent(parentId).displayName}` : 'no schedule';
     return households.length > 1 ? `${people.formatChildNames(childIds)} ${owner}` : owner;

@@ -33,7 +33,7 @@ export function BalanceTile(): ReactElement {
       icon="wallet"
       tone="success"
       title={formatMoney(balance?.amountMinor ?? 0, balance?.currency ?? currency)}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={details.filter(Boolean).join('\n')}
       onPress={() => navigation.navigate('ExpensesTab', { screen: 'Expenses', pop: true })}
     />
   );

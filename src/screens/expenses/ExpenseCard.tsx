@@ -41,7 +41,7 @@ export const ExpenseCard = memo(function ExpenseCard({ expense }: { expense: Exp
       >
         <IconTile {...categoryStyles[category]} />
         <Column gap="none" isFlexible>
-          <AppText variant="rowTitle" numberOfLines={2}>
+          <AppText variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {description}
           </AppText>
           <AppText variant="detail" color="textSecondary">

@@ -21,7 +21,7 @@ describe('Expenses', () => {
 
   it('shows the balance on Home', async () => {
     await renderApp({ records: { expenses: [accepted, unanswered] } });
-    expect(screen.getByRole('button', { name: '£40.00, Sam owes you · 1 to answer' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '£40.00, Sam owes you 1 to answer' })).toBeOnTheScreen();
   });
 
   it('shows one balance for each currency', async () => {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { ParentAvatar } from '../../components/ParentAvatar';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { Expense } from '../../domain/expenses/types';
@@ -22,10 +23,10 @@ function Share({
   return (
     <Row accessible role="group" aria-label={`${caption}, ${percentage}%, ${amountText}`} gap="sm">
       <ParentAvatar parent={parent} size="small" />
-      <Column isFlexible>
+      <Row gap="xs" isFlexible isWrapping style={styles.text}>
         <AppText>{`${caption} · ${percentage}%`}</AppText>
-      </Column>
-      <AppText variant="rowTitle">{amountText}</AppText>
+        <AppText variant="rowTitle">{amountText}</AppText>
+      </Row>
     </Row>
   );
 }
@@ -64,3 +65,5 @@ export function SharesCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ text: { justifyContent: 'space-between' } });

@@ -23,7 +23,7 @@ export function HomeHeader(): ReactElement {
   return (
     <ScreenHeader
       overline={formatter.formatDate(formatter.today)}
-      title={`${getGreeting(deviceTime)}, ${me.displayName}`}
+      title={`${getGreeting(deviceTime)}, ${me.displayName.split(' ')[0]}`}
       hasGlow
       actions={
         <>

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/Card';
 import { Emoji } from '../../components/Emoji';
+import { Headline } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
@@ -77,9 +78,7 @@ function OutlookCard({ childIds, status, nights }: Outlook): ReactElement {
               <Emoji key={id} symbol={avatar} size={14} />
             ))}
           </Row>
-          <AppText variant="heading" color="onDark">
-            {title}
-          </AppText>
+          <Headline text={title} />
           {currentText ? (
             <AppText variant="subhead" color="onDarkSecondary">
               {currentText}

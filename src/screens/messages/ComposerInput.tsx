@@ -26,7 +26,7 @@ export function ComposerInput({ label, value, onChange }: ComposerInputProps): R
       >{`${value}${NO_BREAK_SPACE}`}</AppText>
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder="Message"
         placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={2}
         multiline

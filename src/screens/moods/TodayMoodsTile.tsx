@@ -6,20 +6,25 @@ import { useFormatter } from '../../hooks/useFamilyTime';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
 
 const NO_CHECKIN_TEXT = 'None yet';
+const MAX_NAMES_LENGTH = 20;
 
 export function TodayMoodsTile(): ReactElement {
   const navigation = useParentNavigation();
   const moods = useRecords('moods');
   const { today } = useFormatter();
-  const checkins = usePeople().children.flatMap(({ id, name }) => {
+  const checkins = usePeople().children.flatMap(({ id, name, avatar }) => {
     const checkin = findMood(moods, id, today);
-    return checkin ? [{ name, face: getMoodFace(checkin.mood) }] : [];
+    return checkin ? [{ name, avatar, face: getMoodFace(checkin.mood) }] : [];
   });
+  const hasRoomForNames = checkins.map(({ name }) => name).join('').length <= MAX_NAMES_LENGTH;
+  const title = checkins
+    .map(({ name, avatar, face }) => `${hasRoomForNames ? name : avatar}\u00a0${face.emoji}`)
+    .join('  ');
   return (
     <Tile
       icon="happy"
       tone="warning"
-      title={checkins.map(({ name, face }) => `${name}\u00a0${face.emoji}`).join('  ') || NO_CHECKIN_TEXT}
+      title={title || NO_CHECKIN_TEXT}
       detail="Today’s moods"
       label={`Today’s moods: ${checkins.map(({ name, face }) => `${name} ${face.name}`).join(', ') || NO_CHECKIN_TEXT}`}
       onPress={() => navigation.navigate('MoodHistory')}

@@ -17,8 +17,9 @@ export function NextPackingTile(): ReactElement {
     ({ list }) => list,
   );
   const [date] = lists.map((list) => list.date).sort();
-  const filledLists = lists.filter((list) => list.date === date && list.entries.length > 0);
-  const onlyList = filledLists.length === 1 ? filledLists[0] : undefined;
+  const nextLists = lists.filter((list) => list.date === date);
+  const filledLists = nextLists.filter(({ entries }) => entries.length > 0);
+  const onlyList = [filledLists, nextLists].find(({ length }) => length === 1)?.[0];
 
   const title = describePackingProgress(filledLists.flatMap(({ entries }) => entries));
   const detail = date ? `For ${formatter.formatOnDate(date).replace(/^on /, '')}` : 'Packing';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Layout';
 import { PillGroup } from '../../../components/Pills';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { DateRange } from '../../../domain/calendarDate';
 import { usePeople } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
+import { spacing } from '../../../theme';
 import { AddMenu } from './AddMenu';
 
 export type CalendarView = 'month' | 'week';
@@ -55,7 +55,7 @@ export function CalendarHeader({
         </>
       }
     >
-      <Row gap="lg" isWrapping style={styles.filters}>
+      <View style={styles.filters}>
         {children.length > 1 && (
           <PillGroup
             isOnHeader
@@ -66,10 +66,12 @@ export function CalendarHeader({
           />
         )}
         <PillGroup isOnHeader label="View" options={viewOptions} value={view} onChange={onChangeView} />
-      </Row>
+      </View>
       <AddMenu isVisible={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </ScreenHeader>
   );
 }
 
-const styles = StyleSheet.create({ filters: { justifyContent: 'space-between', rowGap: 0 } });
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
+});

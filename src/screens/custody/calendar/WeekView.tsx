@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { describeDay, describeHouseholds } from '../../../components/calendar/describeDay';
+import { describeDay } from '../../../components/calendar/describeDay';
 import { Column, Row } from '../../../components/Layout';
 import { ParentAvatar } from '../../../components/ParentAvatar';
 import { Touchable } from '../../../components/Touchable';
 import { getDayOfMonth, type DateRange } from '../../../domain/calendarDate';
-import type { CalendarDay } from '../../../domain/custody/calendarDays';
-import { capitalize } from '../../../domain/text';
+import type { CalendarDay, Household } from '../../../domain/custody/calendarDays';
 import { useCalendarDays } from '../../../hooks/useCustody';
 import { usePeople } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
@@ -28,6 +27,12 @@ function DayRow({ day, eventCount }: { day: CalendarDay; eventCount: number }): 
   const { date, households, handovers, proposedNights } = day;
   const owners = households.map(({ parentId }) => (parentId ? people.getParent(parentId) : null));
   const isToday = date === formatter.today;
+
+  function describeHousehold({ parentId, childIds }: Household): string {
+    const ownerText = parentId ? `With ${people.getParent(parentId).objectLabel}` : 'No schedule';
+    const avatars = households.length > 1 ? people.getChildren(childIds).map(({ avatar }) => avatar) : [];
+    return [...avatars, ownerText].join(' ');
+  }
 
   return (
     <Touchable
@@ -52,7 +57,11 @@ function DayRow({ day, eventCount }: { day: CalendarDay; eventCount: number }): 
         </AppText>
       </View>
       <Column gap="none" isFlexible>
-        <AppText variant="rowTitle">{capitalize(describeHouseholds(day, people))}</AppText>
+        {(households.length > 0 ? households.map(describeHousehold) : ['No schedule']).map((text) => (
+          <AppText key={text} variant="rowTitle">
+            {text}
+          </AppText>
+        ))}
         {[...new Set(handovers.map((handover) => formatter.formatFamilyTime(handover)))].map((time) => (
           <AppText key={time} variant="detail">
             Handover {time}

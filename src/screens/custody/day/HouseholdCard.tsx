@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { RowGroup } from '../../../components/Card';
+import { Headline } from '../../../components/Headline';
 import { House } from '../../../components/House';
 import { IconTile } from '../../../components/IconTile';
 import { Column } from '../../../components/Layout';
@@ -81,9 +82,7 @@ export function HouseholdCard({
           <AppText variant="overline" color="onDark">
             {date === nightDate ? 'Tonight' : 'Overnight'}
           </AppText>
-          <AppText variant="heading" color="onDark">
-            {names} {childIds.length > 1 ? 'are' : 'is'} with {parent.objectLabel}
-          </AppText>
+          <Headline text={`${names} ${childIds.length > 1 ? 'are' : 'is'} with ${parent.objectLabel}`} />
         </Column>
         <House size={84} color={parent.color} isOnColor />
       </View>

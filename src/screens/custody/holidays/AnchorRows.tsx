@@ -12,7 +12,7 @@ const LEAP_YEAR = 2024;
 
 const typeChoices = [
   { value: 'fixed_date', label: 'A date', detail: 'Like 25 December' },
-  { value: 'nth_weekday', label: 'A weekday', detail: 'Like the last Monday of May' },
+  { value: 'nth_weekday', label: 'A day of the week', detail: 'Like the last Monday of May' },
   { value: 'easter', label: 'Easter Sunday' },
 ] as const;
 

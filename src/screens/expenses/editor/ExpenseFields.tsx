@@ -56,7 +56,7 @@ export function ExpenseFields({ form }: { form: UseFormReturn<ExpenseValues> }):
         name="description"
         label="Description"
         icon="create-outline"
-        placeholder="School shoes"
+        placeholder="e.g. School shoes"
         limits={fieldLimits.createExpense.description}
         returnKeyType="done"
       />

@@ -26,7 +26,13 @@ export function ViewerFrame({ title, subtitle, actions, onClose, children }: Vie
           <Row style={styles.bar}>
             <IconButton icon="close" label="Close" onPress={onClose} />
             <Column gap="none" isFlexible>
-              <AppText role="heading" variant="rowTitle" color="onDark" numberOfLines={1}>
+              <AppText
+                role="heading"
+                variant="rowTitle"
+                color="onDark"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
+              >
                 {title}
               </AppText>
               {subtitle ? (
