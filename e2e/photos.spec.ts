@@ -26,12 +26,12 @@ test('refuses each unusable file with its reason and uploads the other 10', asyn
   });
 
   await expect(phone.getByRole('alert')).toContainText([
-    "big.jpg wasn't added. This photo is larger than 15 MB.",
-    "animation.jpg wasn't added. Only JPEG, PNG and HEIC photos can be added.",
-    "notes.jpg wasn't added. Only JPEG, PNG and HEIC photos can be added.",
-    "cut.jpg wasn't added. This photo is damaged and can't be opened.",
-    "huge.jpg wasn't added. This photo is larger than 60 megapixels.",
-    "photo-11.jpg wasn't added. You can add up to 10 photos at once.",
+    'big.jpg wasn’t added. This photo is larger than 15 MB.',
+    'animation.jpg wasn’t added. Only JPEG, PNG and HEIC photos can be added.',
+    'notes.jpg wasn’t added. Only JPEG, PNG and HEIC photos can be added.',
+    "cut.jpg wasn’t added. This photo is damaged and can't be opened.",
+    'huge.jpg wasn’t added. This photo is larger than 60 megapixels.',
+    'photo-11.jpg wasn’t added. You can add up to 10 photos at once.',
   ]);
   await phone.press('Share 10 photos');
   await expect.poll(() => listPhotos(family.sam)).toHaveLength(10);

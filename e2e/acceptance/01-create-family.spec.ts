@@ -12,7 +12,7 @@ test("fills 7 days with the first parent's colour and the next 7 with the co-par
   await phone.press('Create family');
   await phone.fill('Name', 'Mia');
   await phone.fill('Birth year', '2017');
-  await phone.fill("Child's PIN", '1234');
+  await phone.fill('Child’s PIN', '1234');
   await phone.press('Add child');
   await phone.press('Continue');
   await phone.choose('Alternate weeks');

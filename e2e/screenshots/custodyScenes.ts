@@ -32,7 +32,7 @@ export const custodyScenes: Scene[] = [
       await phone.press('Create family');
       await phone.fill('Name', 'Mia');
       await phone.fill('Birth year', '2017');
-      await phone.fill("Child's PIN", '1234');
+      await phone.fill('Child’s PIN', '1234');
       await capture('child');
       await phone.press('Add child');
       await capture('children');

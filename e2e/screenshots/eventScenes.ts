@@ -25,9 +25,6 @@ export const eventScenes: Scene[] = [
       await capture('edit');
       await phone.press('Close');
       await phone.openTab('Calendar');
-      await capture('month');
-      await phone.choose('Week');
-      await capture('week');
       await phone.getDay('Saturday 9 January').click();
       await phone.getButton('Add a reminder').scrollIntoViewIfNeeded();
       await capture('day');

@@ -16,7 +16,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
       <Screen header={<ScreenHeader title="Something went wrong" />}>
         <EmptyState
           icon="construct-outline"
-          text="Twinporch couldn't show that screen. Everything you saved is safe."
+          text="Twinporch couldn’t show that screen. Everything you saved is safe."
           action={{ title: 'Try again', onPress: () => this.setState({ hasFailed: false }) }}
         />
       </Screen>

@@ -19,7 +19,7 @@ function RefusalNotice({ refusal }: { refusal: Mutation }): ReactElement {
   const { mutations } = useFamilyScope().engine;
   return (
     <View style={styles.notice}>
-      <Notice text={`${refusal.description} couldn't be saved. ${getErrorText(refusal.refusalCode ?? '')}`}>
+      <Notice text={`${refusal.description} couldn’t be saved. ${getErrorText(refusal.refusalCode ?? '')}`}>
         {refusal.typedText ? (
           <ScrollView style={styles.typedText}>
             <AppText variant="subhead" selectable>
@@ -46,14 +46,14 @@ function StuckNotice({ mutation }: { mutation: Mutation }): ReactElement {
     <View style={styles.notice}>
       <Notice
         tone="warning"
-        text={`${mutation.description} isn't getting through, and later changes are waiting behind it. We'll keep trying.`}
+        text={`${mutation.description} isn’t getting through, and later changes are waiting behind it. We’ll keep trying.`}
       >
         <Button title="Discard it" variant="card" isCompact onPress={() => setIsConfirming(true)} />
       </Notice>
       <ConfirmSheet
         isVisible={isConfirming}
         title="Discard this change?"
-        message="It won't be saved, and your other changes can then sync."
+        message="It won’t be saved, and your other changes can then sync."
         confirmTitle="Discard"
         onConfirm={() => mutations.discard(mutation.id)}
         onClose={() => setIsConfirming(false)}

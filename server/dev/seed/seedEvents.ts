@@ -39,7 +39,7 @@ export async function seedEvents({ alex, sam, miaId, leoId }: TestFamily, today:
   });
   await alex.api.create('/events', {
     ...defaults,
-    title: "Parents' evening",
+    title: 'Parents’ evening',
     start: getInstant(5, '18:30'),
     end: getInstant(5, '19:30'),
     location: 'Oakfield Primary',

@@ -17,7 +17,7 @@ export async function seedReminders({ alex, sam }: TestFamily, today: string): P
     shared: false,
   });
   await alex.api.create('/reminders', {
-    text: "Renew Leo's passport",
+    text: 'Renew Leo’s passport',
     dueAt: getInstant(10, '09:00'),
     shared: true,
   });

@@ -27,7 +27,7 @@ export function ColorPicker({ value, onChange, takenColor }: ColorPickerProps): 
               aria-checked={color === value}
               label={
                 color === takenColor
-                  ? `${parentPalette[color].name}, your co-parent's colour`
+                  ? `${parentPalette[color].name}, your co-parent’s colour`
                   : parentPalette[color].name
               }
               disabled={color === takenColor}

@@ -51,7 +51,7 @@ export function FormSheet<TValues extends FieldValues>({
       <ConfirmSheet
         isVisible={blockedAction !== null}
         title="Discard your changes?"
-        message="What you entered here hasn't been saved."
+        message="What you entered here hasn’t been saved."
         confirmTitle="Discard"
         cancelTitle="Keep editing"
         onConfirm={async () => blockedAction && navigation.dispatch(blockedAction)}

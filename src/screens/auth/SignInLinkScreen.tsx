@@ -20,7 +20,7 @@ export function SignInLinkScreen({ link: { token, dismiss } }: { link: SignInLin
   const backAction = { title: 'Back to sign-in', onPress: dismiss };
 
   return (
-    <Screen header={<ScreenHeader title={errorText ? "Couldn't sign you in" : 'Signing you in…'} />}>
+    <Screen header={<ScreenHeader title={errorText ? 'Couldn’t sign you in' : 'Signing you in…'} />}>
       {!errorText && <SkeletonRows />}
       {isLinkInvalid && <EmptyState icon="mail-outline" text={errorText} action={backAction} />}
       {errorText && !isLinkInvalid && (

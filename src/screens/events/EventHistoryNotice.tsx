@@ -7,7 +7,7 @@ export function EventHistoryNotice({ history }: { history: RequestState<boolean>
   return (
     <Notice
       tone="warning"
-      text={history.errorText && `Older events couldn't be loaded. ${history.errorText}`}
+      text={history.errorText && `Older events couldn’t be loaded. ${history.errorText}`}
     >
       <Button title="Try again" variant="card" isCompact onPress={history.reload} />
     </Notice>

@@ -39,7 +39,7 @@ export function DisputeExpenseScreen({ route }: ScreenProps<'DisputeExpense'>): 
         control={form.control}
         name="note"
         label="Note"
-        hint="Say what would need to change. The note is kept in the expense's history."
+        hint="Say what would need to change. The note is kept in the expense’s history."
         validate={validateNote}
         multiline
       />

@@ -19,7 +19,7 @@ function Share({
   percentage: number;
   amountText: string;
 }): ReactElement {
-  const caption = parent.isMe ? 'Your share' : `${parent.displayName}'s share`;
+  const caption = parent.isMe ? 'Your share' : `${parent.displayName}’s share`;
   return (
     <Row accessible role="group" aria-label={`${caption}, ${percentage}%, ${amountText}`} gap="sm">
       <ParentAvatar parent={parent} size="small" />
@@ -51,7 +51,7 @@ export function SharesCard({
   return (
     <Card>
       <ProgressBar
-        label="Payer's share"
+        label="Payer’s share"
         fraction={splitPayerPct / 100}
         color={payer.color}
         trackColor={debtor.color}

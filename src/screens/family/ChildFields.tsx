@@ -127,7 +127,7 @@ export function ChildFields({
       <FormTextField
         control={form.control}
         name="pin"
-        label={isEditing ? 'New PIN (optional)' : "Child's PIN"}
+        label={isEditing ? 'New PIN (optional)' : 'Child’s PIN'}
         icon="keypad-outline"
         hint={
           isEditing

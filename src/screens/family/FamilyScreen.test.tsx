@@ -23,7 +23,7 @@ it('sends a salted hash and not the PIN', async () => {
   await press('Add a child');
   await fill('Name', 'Ava');
   await fill('Birth year', '2021');
-  await fill("Child's PIN", '1234');
+  await fill('Child’s PIN', '1234');
   await press('Add child');
   expect(findRequest('POST /children').body.pinHash).toMatch(/^[0-9a-f]{32}:[0-9a-f]{64}$/);
 });

@@ -66,7 +66,7 @@ export function JoinFamilyScreen(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Discard your current family?"
-        message="Joining deletes the family you set up, with its children, schedule and records. This can't be undone."
+        message="Joining deletes the family you set up, with its children, schedule and records. This can’t be undone."
         confirmTitle="Discard and join"
         onConfirm={join}
         onClose={() => setIsConfirming(false)}

@@ -21,10 +21,10 @@ export function UndoJoinCard(): ReactElement | null {
   return (
     <Notice
       tone="info"
-      text={`${coParent.displayName} joined with your code. If that's the wrong person, you can undo it until: ${formatter.formatInstant(deadline)}.`}
+      text={`${coParent.displayName} joined with your code. If that’s the wrong person, you can undo it until: ${formatter.formatInstant(deadline)}.`}
     >
       <Button
-        title="That isn't my co-parent"
+        title="That isn’t my co-parent"
         variant="card"
         isCompact
         onPress={() => setIsConfirming(true)}

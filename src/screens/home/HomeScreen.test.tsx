@@ -55,7 +55,7 @@ it('shows why a decision was refused', async () => {
     },
   });
   await press('Accept');
-  expect(screen.getByText(/couldn't be saved\. That proposal had already been answered/)).toBeOnTheScreen();
+  expect(screen.getByText(/couldn’t be saved\. That proposal had already been answered/)).toBeOnTheScreen();
 });
 
 it('offers to discard an edit after repeated server errors', async () => {

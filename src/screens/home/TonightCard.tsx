@@ -72,7 +72,7 @@ function OutlookCard({ childIds, status, nights }: Outlook): ReactElement {
         <Column gap="xs">
           <Row gap="xs" isWrapping>
             <AppText variant="overline" color="onDarkSecondary">
-              Tonight{' '}
+              Tonight
             </AppText>
             {people.getChildren(childIds).map(({ id, avatar }) => (
               <Emoji key={id} symbol={avatar} size={14} />

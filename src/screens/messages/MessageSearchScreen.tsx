@@ -73,7 +73,7 @@ export function MessageSearchScreen({ navigation }: ScreenProps<'MessageSearch'>
           returnKeyType="search"
         />
         {status === 'partial' && (
-          <Notice tone="warning" text="Can't connect, so only recent messages were searched.">
+          <Notice tone="warning" text="Can’t connect, so only recent messages were searched.">
             <Button title="Try again" variant="card" isCompact onPress={retry} />
           </Notice>
         )}

@@ -61,7 +61,7 @@ export function MessagesScreen(): ReactElement {
             <Composer onSent={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })} />
           ) : (
             <View style={styles.notice}>
-              <Notice tone="info" text="Your co-parent has left, so new messages can't be sent.">
+              <Notice tone="info" text="Your co-parent has left, so new messages can’t be sent.">
                 <Button {...inviteAction} variant="card" isCompact />
               </Notice>
             </View>

@@ -9,6 +9,6 @@ export function OlderPageStatus({ loadPage }: { loadPage: Action<[]> }): ReactEl
   if (loadPage.isBusy)
     return <ActivityIndicator aria-label="Loading older messages" color={colors.textSecondary} />;
   return loadPage.errorText ? (
-    <Button title="Older messages didn't load. Try again" variant="text" onPress={loadPage.run} />
+    <Button title="Older messages didn’t load. Try again" variant="text" onPress={loadPage.run} />
   ) : null;
 }

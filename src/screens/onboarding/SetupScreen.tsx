@@ -87,7 +87,7 @@ function InviteStep({ onDone }: StepProps): ReactElement {
   return (
     <Screen
       header={
-        <StepHeader stepNumber={4} title="Invite your co-parent" subtitle="They'll see the same calendar" />
+        <StepHeader stepNumber={4} title="Invite your co-parent" subtitle="They’ll see the same calendar" />
       }
     >
       <InviteCard />

@@ -16,7 +16,7 @@ export function DeletePhotoButton({ photo }: { photo: Photo }): ReactElement | n
       <ConfirmSheet
         isVisible={isConfirming}
         title="Delete this photo?"
-        message="It's removed from the album for everyone in the family, and can't be brought back."
+        message="It’s removed from the album for everyone in the family, and can’t be brought back."
         confirmTitle="Delete for everyone"
         onConfirm={() => deletePhoto(engine, photo.id)}
         onClose={() => setIsConfirming(false)}

@@ -66,7 +66,7 @@ export function PhotoPicker({ maxCount, onPick }: PhotoPickerProps): ReactElemen
         />
       </Notice>
       {attempt?.refusals?.map(({ name, code }, index) => (
-        <Notice key={index} text={`${name} wasn't added. ${getErrorText(code)}`} />
+        <Notice key={index} text={`${name} wasn’t added. ${getErrorText(code)}`} />
       ))}
     </>
   );

@@ -17,7 +17,7 @@ const PREFETCH_DISTANCE = 3;
 
 function AlbumImage({ id }: { id: string }): ReactElement {
   return (
-    <FullImage source={usePhotoSource(id, 'full')} failureText="This photo will show when you're online." />
+    <FullImage source={usePhotoSource(id, 'full')} failureText="This photo will show when you’re online." />
   );
 }
 

@@ -77,7 +77,7 @@ describe('Add photos', () => {
 
   it('gives the reason for a refused photo and keeps the other', async () => {
     await pickFromLibrary([buildPickedPhoto('big.jpg', { byteCount: 16e6 }), buildPickedPhoto('good.jpg')]);
-    expect(screen.getByText("big.jpg wasn't added. This photo is larger than 15 MB.")).toBeOnTheScreen();
+    expect(screen.getByText('big.jpg wasn’t added. This photo is larger than 15 MB.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share 1 photo' })).toBeOnTheScreen();
   });
 

@@ -81,7 +81,7 @@ export function UploadRow({ upload }: { upload: Upload }): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Discard this photo?"
-        message="It won't be sent. A photo taken in Twinporch isn't saved anywhere else."
+        message="It won’t be sent. A photo taken in Twinporch isn’t saved anywhere else."
         confirmTitle="Discard"
         onConfirm={() => photoUploads.remove(id)}
         onClose={() => setIsConfirming(false)}

@@ -101,7 +101,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
           <ConfirmSheet
             isVisible={isConfirming}
             title="Delete this reminder?"
-            message={reminder.shared ? 'It disappears for both parents.' : "You won't be reminded."}
+            message={reminder.shared ? 'It disappears for both parents.' : 'You won’t be reminded.'}
             confirmTitle="Delete"
             onConfirm={() => deleteReminder(engine, reminder).then(() => setIsDeleted(true))}
             onClose={() => setIsConfirming(false)}

@@ -11,13 +11,13 @@ export function ConfirmEmailNotice(): ReactElement | null {
   const resend = useAction(() => api.call('resendConfirmation').then(() => setIsSent(true)));
 
   if (identity?.isEmailConfirmed !== false) return null;
-  if (isSent) return <Notice tone="success" text={`We've sent a new link to ${identity.email}.`} />;
+  if (isSent) return <Notice tone="success" text={`We’ve sent a new link to ${identity.email}.`} />;
   return (
     <Notice
       tone={resend.errorText ? 'danger' : 'info'}
       text={
         resend.errorText ??
-        "Your e-mail address isn't confirmed yet, so we can't e-mail you when something is waiting."
+        'Your e-mail address isn’t confirmed yet, so we can’t e-mail you when something is waiting.'
       }
     >
       <Button

@@ -56,7 +56,7 @@ export function DeleteAccountScreen(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Delete your data?"
-        message="Your account closes now. This can't be undone."
+        message="Your account closes now. This can’t be undone."
         confirmTitle="Delete for good"
         onConfirm={requestDeletion}
         onClose={() => setIsConfirming(false)}

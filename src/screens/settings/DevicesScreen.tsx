@@ -67,7 +67,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactElem
       header={
         <ScreenHeader
           title="Signed-in devices"
-          subtitle="Your co-parent can't see this list"
+          subtitle="Your co-parent can’t see this list"
           onBack={navigation.goBack}
         />
       }

@@ -13,8 +13,8 @@ export function LeaveFamilyRow(): ReactElement {
   const { hasCoParent, coParent } = usePeople();
   const [isConfirming, setIsConfirming] = useState(false);
   const consequence = hasCoParent
-    ? `You lose access at once, and so do the children's devices that you paired. The records stay with ${coParent.displayName}, and only they can invite you back.`
-    : "You are the only parent, so the family is erased with its children, schedule, expenses and photos. This can't be undone.";
+    ? `You lose access at once, and so do the children’s devices that you paired. The records stay with ${coParent.displayName}, and only they can invite you back.`
+    : 'You are the only parent, so the family is erased with its children, schedule, expenses and photos. This can’t be undone.';
 
   return (
     <>

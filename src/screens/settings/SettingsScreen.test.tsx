@@ -16,7 +16,7 @@ async function openSettings(options = {}) {
 it("disables the other parent's colour", async () => {
   await openSettings();
   await press(/^Your profile/);
-  expect(screen.getByRole('radio', { name: "Orange, your co-parent's colour" })).toBeDisabled();
+  expect(screen.getByRole('radio', { name: 'Orange, your co-parent’s colour' })).toBeDisabled();
 });
 
 it('sends only the changed profile field', async () => {
@@ -40,7 +40,7 @@ it('warns about unsent changes before signing out', async () => {
   await fill('Your name', 'Alexandra');
   await press('Save');
   await press('Sign out');
-  expect(screen.getByText(/^1 change hasn't been sent yet and will be lost/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 change hasn’t been sent yet and will be lost/)).toBeOnTheScreen();
 });
 
 it('shows a wrong current password under its field', async () => {
@@ -100,7 +100,7 @@ it.each([
 ])('offers, %s after a join, to undo it or not', async (_name, joinedAt, buttonCount) => {
   await renderApp({ records: { parents: [alex, { ...sam, invitedBy: 'A', joinedAt }] } });
   await press('Family', 'tab');
-  expect(screen.queryAllByRole('button', { name: "That isn't my co-parent" })).toHaveLength(buttonCount);
+  expect(screen.queryAllByRole('button', { name: 'That isn’t my co-parent' })).toHaveLength(buttonCount);
 });
 
 describe('Home', () => {

@@ -8,7 +8,7 @@ import { useSessionController } from '../../hooks/useSession';
 /** A sentence with a trailing space, or nothing when everything has been sent. */
 export function describeUnsentChanges(unsentCount: number): string {
   return unsentCount > 0
-    ? `${formatCount(unsentCount, "change hasn't", "changes haven't")} been sent yet and will be lost. `
+    ? `${formatCount(unsentCount, 'change hasn’t', 'changes haven’t')} been sent yet and will be lost. `
     : '';
 }
 
@@ -35,7 +35,7 @@ export function SignOutButton({ isEverywhere }: { isEverywhere?: boolean }): Rea
       <ConfirmSheet
         isVisible={unsentCount !== null}
         title={`${title}?`}
-        message={`${describeUnsentChanges(unsentCount ?? 0)}${isEverywhere ? 'Every device will ask for your password. ' : ''}Your family's records are removed from this phone, and come back when you sign in again.`}
+        message={`${describeUnsentChanges(unsentCount ?? 0)}${isEverywhere ? 'Every device will ask for your password. ' : ''}Your family’s records are removed from this phone, and come back when you sign in again.`}
         confirmTitle={unsentCount ? 'Sign out anyway' : title}
         onConfirm={signOut}
         onClose={() => setUnsentCount(null)}

@@ -19,13 +19,13 @@ export function NewParentPin({ onSaved }: { onSaved?(): void }): ReactElement {
 
   async function choosePin(pin: string): Promise<boolean> {
     const matches = await Promise.all(children.map(({ pinHash = '' }) => isPinCorrect(pin, pinHash)));
-    if (matches.includes(true)) return restart("That's a child's PIN. Choose another.");
+    if (matches.includes(true)) return restart('That’s a child’s PIN. Choose another.');
     setState({ firstPin: pin });
     return true;
   }
 
   async function confirmPin(pin: string): Promise<boolean> {
-    if (pin !== firstPin) return restart("Those didn't match. Start again.");
+    if (pin !== firstPin) return restart('Those didn’t match. Start again.');
     await childMode.setParentPin(pin);
     onSaved?.();
     return true;

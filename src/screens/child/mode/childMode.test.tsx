@@ -28,7 +28,7 @@ describe('the parent PIN', () => {
 
   it("cannot be a child's PIN", async () => {
     await typePin(childPins.leo);
-    expect(screen.getByText("That's a child's PIN. Choose another.")).toBeOnTheScreen();
+    expect(screen.getByText('That’s a child’s PIN. Choose another.')).toBeOnTheScreen();
   });
 
   it('starts again when its repeat differs', async () => {

@@ -23,11 +23,11 @@ it('sends several holidays as one proposal', async () => {
   await press('Add a holiday');
   await press(/^Easter/);
   await press('Add another holiday');
-  await press(/^Mia's birthday/);
+  await press(/^Mia’s birthday/);
   await press('Send to Sam');
   expect(findRequest('POST /holiday-rules').body.rules).toMatchObject([
     { name: 'Easter' },
-    { name: "Mia's birthday", childIds: ['mia'] },
+    { name: 'Mia’s birthday', childIds: ['mia'] },
   ]);
 });
 

@@ -69,7 +69,7 @@ function HolidayCard({ rule, canEnd }: { rule: HolidayRule; canEnd: boolean }): 
       <ConfirmSheet
         isVisible={isConfirming}
         title={`End ${rule.name}?`}
-        message={`${people.hasCoParent ? `Once ${people.coParent.displayName} accepts, its` : 'Its'} future nights follow the usual pattern again. Past nights don't change.`}
+        message={`${people.hasCoParent ? `Once ${people.coParent.displayName} accepts, its` : 'Its'} future nights follow the usual pattern again. Past nights don’t change.`}
         confirmTitle={people.hasCoParent ? `Send to ${people.coParent.displayName}` : 'End holiday'}
         onConfirm={proposeEnd}
         onClose={() => setIsConfirming(false)}

@@ -29,9 +29,9 @@ export function TemplateList({
           <ListRow
             key={id}
             leading={<IconTile emoji={avatar} tone="warning" />}
-            title={`${name}'s birthday`}
+            title={`${name}’s birthday`}
             detail="You choose the date"
-            onPress={() => onSelect({ ...blankTemplate, name: `${name}'s birthday` }, [id])}
+            onPress={() => onSelect({ ...blankTemplate, name: `${name}’s birthday` }, [id])}
           />
         ))}
         <ListRow

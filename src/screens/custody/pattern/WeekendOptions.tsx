@@ -32,7 +32,7 @@ export function WeekendOptions({
           control={control}
           name="weekendOrdinals"
           render={({ field: { value, onChange } }) => (
-            <Row role="group" aria-label="Weekends, numbered by the month's Fridays" gap="xs" isWrapping>
+            <Row role="group" aria-label="Weekends, numbered by the month’s Fridays" gap="xs" isWrapping>
               {[1, 2, 3, 4, 5].map((ordinal) => (
                 <Pill
                   key={ordinal}

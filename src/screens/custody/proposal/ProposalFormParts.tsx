@@ -19,7 +19,7 @@ export function NoteField(): ReactElement {
       control={control}
       name="note"
       label="Note (optional)"
-      hint="The children don't see it."
+      hint="The children don’t see it."
       limits={fieldLimits.proposeOverride.note}
       multiline
     />

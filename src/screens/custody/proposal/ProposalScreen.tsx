@@ -46,7 +46,7 @@ function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
         {isOpen && <ProposalEffects proposal={proposal} />}
         {isOpen && <ProposalActions proposal={proposal} />}
       </Card>
-      {isOpen && <SectionHeader title="If it's accepted" />}
+      {isOpen && <SectionHeader title="If it’s accepted" />}
       {isOpen && proposal.kind !== 'holidayRules' && <ProposalCalendar proposal={proposal} />}
       {isOpen &&
         proposal.kind === 'holidayRules' &&

@@ -35,7 +35,7 @@ function Steps({ expenseId }: { expenseId: string }): ReactElement {
 
   if (errorText)
     return (
-      <Notice tone="info" text={`The history couldn't be loaded. ${errorText}`}>
+      <Notice tone="info" text={`The history couldn’t be loaded. ${errorText}`}>
         <Button title="Try again" variant="card" isCompact onPress={reload} />
       </Notice>
     );

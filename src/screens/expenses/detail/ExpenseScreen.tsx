@@ -31,7 +31,7 @@ function UncachedExpense({ id, onBack }: { id: string; onBack(): void }): ReactE
   return (
     <EmptyState
       icon="wallet-outline"
-      text="This expense isn't available."
+      text="This expense isn’t available."
       action={{ title: 'Go back', onPress: onBack }}
     />
   );

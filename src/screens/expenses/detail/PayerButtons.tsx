@@ -30,7 +30,7 @@ export function PayerButtons({ expense }: { expense: Expense }): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Withdraw this expense?"
-        message="It can no longer be accepted and won't count towards the balance. Both of you keep it under Withdrawn."
+        message="It can no longer be accepted and won’t count towards the balance. Both of you keep it under Withdrawn."
         confirmTitle="Withdraw expense"
         onConfirm={() => withdrawExpense(engine, expense)}
         onClose={() => setIsConfirming(false)}

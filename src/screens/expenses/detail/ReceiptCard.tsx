@@ -9,7 +9,7 @@ import { ViewerFrame } from '../../photos/viewer/ViewerFrame';
 import { ZoomPager } from '../../photos/viewer/ZoomPager';
 import { useReceiptSource } from '../useReceiptSource';
 
-const FAILURE_TEXT = "The receipt can't be shown. You may be offline, or it may not have been sent yet.";
+const FAILURE_TEXT = 'The receipt can’t be shown. You may be offline, or it may not have been sent yet.';
 
 export function ReceiptCard({
   photoId,

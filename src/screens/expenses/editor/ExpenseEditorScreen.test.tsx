@@ -33,7 +33,7 @@ describe('Add expense', () => {
   it('previews both shares', async () => {
     await openEditor('10.01');
     expect(screen.getByLabelText('Your share, 50%, £5.00')).toBeOnTheScreen();
-    expect(screen.getByLabelText("Sam's share, 50%, £5.01")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sam’s share, 50%, £5.01')).toBeOnTheScreen();
   });
 
   it('names the cause of an invalid amount and sends nothing', async () => {

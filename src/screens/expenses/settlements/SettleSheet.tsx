@@ -81,7 +81,7 @@ function SettlementReview({ onClose }: { onClose(): void }): ReactElement {
         {isOnline ? (
           <Notice text={settle.errorText} />
         ) : (
-          <Notice tone="warning" text="Settling needs a connection. Try again when you're online." />
+          <Notice tone="warning" text="Settling needs a connection. Try again when you’re online." />
         )}
         <Button title="Mark as settled" isBusy={settle.isBusy} isDisabled={!isOnline} onPress={settle.run} />
       </Column>
