@@ -7,7 +7,7 @@ const MAX_EVENT_LINE_COUNT = 4;
 // The page's fixed aspect ratio keeps it on one sheet of A4 or US Letter, whatever the days hold.
 const STYLES = `@page{margin:12mm}
 body{margin:0;font:9pt/1.2 system-ui,sans-serif;color:#0D1B2A;background:#FFF}
-main{display:flex;flex-direction:column;gap:3mm;max-width:190mm;aspect-ratio:1/1.28;margin:auto;overflow:hidden}
+main{display:flex;flex-direction:column;gap:3mm;max-width:190mm;aspect-ratio:1/1.32;margin:auto;overflow:hidden}
 header,footer,footer div{display:flex;align-items:center;gap:3mm;min-width:0}
 header>span{font-size:40pt}header div{min-width:0}h1{margin:0;font-size:26pt}header p{margin:0;font-size:15pt}
 header p,footer span,.name,li{overflow:hidden;white-space:nowrap;text-overflow:ellipsis}
@@ -18,7 +18,7 @@ footer{justify-content:center;gap:10mm;font-size:14pt;font-weight:700}
 .day>b{position:absolute;top:1mm;left:1.5mm;font-size:12pt}
 svg{flex:none;width:12mm;height:11mm}.day svg{display:block;margin:1mm auto 0}
 .name{font-weight:700}
-ul{margin:1mm 0 0;padding:0;list-style:none;font-size:7.5pt}
+ul{margin:1mm 0 0;padding:0;list-style:none;font-size:8pt}
 .wrap li{display:-webkit-box;-webkit-box-orient:vertical;-webkit-line-clamp:2;white-space:normal;overflow-wrap:anywhere}`;
 
 const escapeHtml = (text: string): string =>

@@ -15,6 +15,10 @@ import type { ExportedRecord } from './useRecordExport';
 export function ExportResult({ record, onReset }: { record: ExportedRecord; onReset(): void }): ReactElement {
   const { api, services } = useFamilyScope();
   const { html, request } = record;
+  const formatter = useFormatter();
+  const period = [request.from, request.to]
+    .map((date) => formatter.formatDate(date, 'withYear'))
+    .join(' to ');
   const name = `twinporch-record-${request.from}-to-${request.to}`;
   const shareOriginal = useAction(() =>
     services.files.shareContent(html, { name: `${name}.html`, mimeType: 'text/html' }),
@@ -27,7 +31,7 @@ export function ExportResult({ record, onReset }: { record: ExportedRecord; onRe
         <ListRow
           leading={<IconTile icon="checkmark-circle" tone="success" />}
           title="Your record is ready"
-          detail={`${capitalize(joinNames(request.sections))}\n${useFormatter().formatDateRange(request)}`}
+          detail={`${capitalize(joinNames(request.sections))}\n${period}`}
         />
         <AppText variant="subhead" color="textSecondary">
           Send the original to anyone who needs to verify it. A PDF copy is easier to print, but can’t be

@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useFormatter } from '../../../hooks/useFamilyTime';
 import type { ScreenProps } from '../../../navigation/types';
+import { DownloadDataRow } from '../../settings/DownloadDataRow';
 import { ExpenseCsvRow } from './ExpenseCsvRow';
 import { ExportForm, getPastRange } from './ExportForm';
 import { ExportProgress } from './ExportProgress';
@@ -34,6 +35,7 @@ export function RecordExportScreen({ navigation }: ScreenProps<'RecordExport'>):
         <SectionHeader title="Other formats" />
         <RowGroup>
           <ExpenseCsvRow />
+          <DownloadDataRow />
         </RowGroup>
       </>
     );
@@ -44,7 +46,7 @@ export function RecordExportScreen({ navigation }: ScreenProps<'RecordExport'>):
       header={
         <ScreenHeader
           title="Export records"
-          subtitle="For a solicitor, a mediator or your own files"
+          subtitle="For a solicitor or your own files"
           onBack={navigation.goBack}
         />
       }

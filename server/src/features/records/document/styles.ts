@@ -5,10 +5,10 @@ export const styles = new Html(`<style>
   @page { margin: 18mm 16mm; @bottom-center { content: "Twinporch family record · Page " counter(page) " of " counter(pages); font: 8pt sans-serif; color: #526177; } }
   body { max-width: 178mm; margin: 0 auto; font: 10.5pt/1.45 system-ui, sans-serif; color: #0D1B2A; background: #FFF; overflow-wrap: anywhere; }
   @media screen { body { padding: 24px 16px; } section { margin-top: 48px; } }
-  header { padding: 16mm 0 6mm; border-bottom: 3pt solid #0F2952; margin-bottom: 8mm; }
+  header { padding: 2mm 0 4mm; border-bottom: 3pt solid #0F2952; margin-bottom: 8mm; }
   header p { margin: 0; font-weight: 700; letter-spacing: 2pt; text-transform: uppercase; color: #1E4A8A; }
   h1 { margin: 2mm 0; font-size: 30pt; line-height: 1.15; color: #0F2952; }
-  h2 { margin: 8mm 0 2mm; font-size: 15pt; color: #0F2952; break-after: avoid; }
+  h2 { margin: 6mm 0 2mm; font-size: 15pt; color: #0F2952; break-after: avoid; }
   h3 { margin: 0; font-size: inherit; break-after: avoid; }
   section:first-of-type { break-before: page; }
   section > p { margin: 0 0 3mm; break-after: avoid; }
