@@ -70,6 +70,9 @@ test('prints a crowded six-week month on one page', async ({ family, openPhone }
       start: '2027-05-31T10:00:00Z',
       end: null,
       allDay: false,
+      location: '',
+      childIds: [],
+      reminderOffsets: [],
     });
   const phone = await openPhone(family.alex);
   await phone.openTab('Calendar');
