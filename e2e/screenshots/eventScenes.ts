@@ -23,6 +23,12 @@ export const eventScenes: Scene[] = [
       await phone.press('Cancel');
       await phone.press('Edit event');
       await capture('edit');
+      await phone.press(/^Starts,/);
+      await capture('date-picker');
+      await phone.press('Close');
+      await phone.press(/^Children,/);
+      await capture('children-picker');
+      await phone.press('Done');
       await phone.press('Close');
       await phone.openTab('Calendar');
       await phone.getDay('Saturday 9 January').click();

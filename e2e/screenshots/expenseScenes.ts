@@ -50,6 +50,9 @@ export const expenseScenes: Scene[] = [
       await fillExpense(phone, '', '12.345');
       await phone.press('Save expense');
       await capture('form-errors');
+      await phone.press(/^Currency,/);
+      await capture('currency');
+      await phone.press('Close');
       await phone.fill('Amount', '999,999.99');
       await phone.fill(
         'Description',

@@ -39,6 +39,9 @@ export const messageScenes: Scene[] = [
     async run({ phone, capture }) {
       await phone.openTab('Messages');
       await capture('invite');
+      await phone.press('Invite co-parent');
+      await phone.getByRole('img', /^Invite code/).waitFor();
+      await capture('code');
     },
   },
 ];

@@ -44,7 +44,7 @@ export const ExpenseCard = memo(function ExpenseCard({ expense }: { expense: Exp
           <AppText variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {description}
           </AppText>
-          <AppText variant="detail" color="textSecondary">
+          <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {detail}
           </AppText>
           <SyncBadge recordId={id} />

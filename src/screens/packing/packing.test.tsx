@@ -19,6 +19,12 @@ it('shows the progress of the next handover on Home', async () => {
   expect(screen.getByRole('button', { name: 'Packing: 1 of 2 packed, For Monday' })).toBeOnTheScreen();
 });
 
+it('opens the empty list from Home when one child moves', async () => {
+  await renderApp({ records: { patterns: [{ ...buildPattern('2027-01-04'), childIds: ['mia'] }] } });
+  await press(/^Packing: No list yet/);
+  expect(screen.getByRole('heading', { name: 'Mia’s bag' })).toBeOnTheScreen();
+});
+
 it('shows the progress in Day detail', async () => {
   const packingItems = [buildPackingItem('Bunny', { transitionDate: '2027-01-09' })];
   await renderApp({ records: { patterns: [buildPattern('2027-01-02')], packingItems } });
