@@ -29,7 +29,11 @@ export function WeekBands({ days, people }: { days: CalendarDay[]; people: Peopl
                     variant="marker"
                     color="onDark"
                     maxFontSizeMultiplier={1}
-                    style={[styles.initial, { backgroundColor: parent.color }]}
+                    style={[
+                      styles.initial,
+                      laneIndex > 0 && styles.lowerInitial,
+                      { backgroundColor: parent.color },
+                    ]}
                   >
                     {parent.initial}
                   </AppText>
@@ -70,6 +74,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: 8,
     overflow: 'hidden',
   },
+  // In the band's bottom corner, clear of the day's number.
+  lowerInitial: { marginTop: 'auto', borderBottomRightRadius: 0, borderTopRightRadius: 8 },
   outline: {
     position: 'absolute',
     top: 0,
