@@ -25,6 +25,10 @@ export interface FamilyScope {
 }
 
 export interface FamilyModule {
+  /** Loads the module's stored state. The family opens once every module has started. */
+  start(): Promise<void>;
+  /** Resolves once what the module keeps on the device matches the synced records. */
+  reconcile?(): Promise<void>;
   /** Called when the session ends, whether or not the device is wiped. */
   stop?(): void;
   /** Removes what the module keeps outside `storage`: files, notifications, calendar entries. */
@@ -105,6 +109,12 @@ export class FamilySession {
     void this.scope.engine.synchronize();
   }
 
+  /** Resolves once the records, and what every module derives from them, are current. It never rejects. */
+  async synchronize(): Promise<void> {
+    await this.scope.engine.synchronize();
+    await Promise.allSettled(this.listModules().map((module) => module.reconcile?.()));
+  }
+
   countUnsent(): number {
     const queuedCount = this.scope.engine.store
       .getState()
@@ -121,7 +131,13 @@ export class FamilySession {
     this.scope.storage.close();
   }
 
-  /** Stops all work and removes the family from this device. One module's failure does not spare the rest. */
+  /** For a session that the server ended: the records stay for the next sign-in, but notify of nothing. */
+  async suspend(): Promise<void> {
+    this.stop();
+    await this.modules.notifications.wipe().catch(() => undefined);
+  }
+
+  /** Stops all work and removes the family from this device. A module that fails does not stop the others. */
   async wipe(): Promise<void> {
     this.stop();
     await Promise.allSettled([

@@ -139,7 +139,7 @@ export class SessionController {
   }): Promise<void> {
     const { family } = this.store.getState();
     if (shouldWipe) await family?.wipe();
-    else family?.stop();
+    else await family?.suspend();
     await clearCredentials(this.services);
     await this.activate(null, { noticeCode });
   }

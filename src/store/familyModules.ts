@@ -1,27 +1,29 @@
-import { openDeviceCalendar } from './deviceCalendar/openDeviceCalendar';
+import { ChildMode } from './childMode/ChildMode';
+import { DeviceCalendar } from './deviceCalendar/DeviceCalendar';
 import type { FamilyScope } from './FamilySession';
-import { openMessageOutbox } from './messages/openMessageOutbox';
-import { openNotifications } from './notifications/openNotifications';
-import { openPhotoUploads } from './photos/openPhotoUploads';
-import { openChildMode } from './childMode/openChildMode';
+import { MessageOutbox } from './messages/MessageOutbox';
+import { PhoneNotifications } from './notifications/PhoneNotifications';
+import { PhotoUploads } from './photos/PhotoUploads';
 
 /** The features that keep state or run work outside React for as long as the family is open. */
-const moduleOpeners = {
-  messageOutbox: openMessageOutbox,
-  notifications: openNotifications,
-  photoUploads: openPhotoUploads,
-  childMode: openChildMode,
-  deviceCalendar: openDeviceCalendar,
-};
-
-export type FamilyModules = {
-  [TName in keyof typeof moduleOpeners]: Awaited<ReturnType<(typeof moduleOpeners)[TName]>>;
-};
+export interface FamilyModules {
+  childMode: ChildMode;
+  deviceCalendar: DeviceCalendar;
+  messageOutbox: MessageOutbox;
+  notifications: PhoneNotifications;
+  photoUploads: PhotoUploads;
+}
 
 export async function createFamilyModules(scope: FamilyScope): Promise<FamilyModules> {
-  const entries = Object.entries(moduleOpeners).map(async ([name, openModule]) => [
-    name,
-    await openModule(scope),
-  ]);
-  return Object.fromEntries(await Promise.all(entries));
+  // It starts first, because it decides what a notification may show.
+  const childMode = new ChildMode(scope);
+  await childMode.start();
+  const modules = {
+    deviceCalendar: new DeviceCalendar(scope),
+    messageOutbox: new MessageOutbox(scope),
+    notifications: new PhoneNotifications(scope, childMode),
+    photoUploads: new PhotoUploads(scope),
+  };
+  await Promise.all(Object.values(modules).map((module) => module.start()));
+  return { ...modules, childMode };
 }

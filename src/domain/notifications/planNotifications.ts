@@ -76,6 +76,11 @@ export function isEnabledFor({ me }: People, { topic }: LocalNotification): bool
   return me.pushEnabled === true && !me.mutedTopics?.includes(topic);
 }
 
+/** For child mode: a child may read neither a reminder nor a sibling's event. */
+export function hideDetails(notification: TimedNotification): TimedNotification {
+  return { ...notification, title: 'Reminder', body: 'There is a reminder for a grown-up.' };
+}
+
 /** Every notification that this parent has enabled and that is due after `after`, soonest first. */
 export function planNotifications(input: PlanInput, after: string): TimedNotification[] {
   const { events, reminders, people, formatter } = input;

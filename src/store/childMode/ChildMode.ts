@@ -38,7 +38,7 @@ export class ChildMode implements FamilyModule {
     this.parentPinKey = `parentPin.${scope.identity.accountId}`;
   }
 
-  async load(): Promise<void> {
+  async start(): Promise<void> {
     const text = await this.scope.storage.get(STATE_KEY);
     const state: ChildModeState = text ? JSON.parse(text) : initialState;
     if (state.hasParentPin)

@@ -61,6 +61,7 @@ export class DeviceCalendar implements FamilyModule {
     this.service = scope.services.calendar;
   }
 
+  /** For a child, or an account that has the calendar off, it removes a calendar left by an expired session. */
   async start(): Promise<void> {
     const { engine, storage } = this.scope;
     this.store.setState({ isEnabled: (await storage.get(ENABLED_KEY)) !== null });

@@ -8,7 +8,7 @@ import { SessionController } from '../SessionController';
 import { runBackgroundSync } from './runBackgroundSync';
 
 // Opening a family loads child mode, whose PIN hashing is a native module.
-jest.mock('../../services/pinHash', () => ({}));
+jest.mock('../../services/pinHash', () => ({ isPinCorrect: async () => true }));
 
 const parentIdentity = { accountId: 'account', familyId: 'family', parentId: 'A', childId: null };
 
@@ -21,10 +21,12 @@ async function syncClosedApp(
 ) {
   const services = { ...createTestServices(), notifications };
   let page = buildSyncPage({ records: { ...buildFamilyRecords(), ...records } });
-  const requests = stubServer({
+  const responders = {
     'GET /sync': () => ({ data: { ...page, serverTime: new Date().toISOString() } }),
     'PUT /notifications/device-token': () => ({ status: 204 }),
-  });
+    'POST /auth/password/verify': () => ({ status: 204 }),
+  };
+  const requests = stubServer(responders);
   await saveCredentials(services, { token: 'token', identity });
   const session = new SessionController(services);
   await runBackgroundSync(session);
@@ -36,7 +38,9 @@ async function syncClosedApp(
   return {
     notifications,
     session,
+    services,
     requests,
+    responders,
     syncAgain,
     listScheduled: () => [...notifications.scheduled.values()],
   };
@@ -124,6 +128,51 @@ describe('scheduled notifications', () => {
     const { session, listScheduled } = await syncClosedApp({ events: [event] });
     await session.signOut();
     expect(listScheduled()).toEqual([]);
+  });
+});
+
+it('cancels every notification when the server ends the session', async () => {
+  const { responders, syncAgain, listScheduled } = await syncClosedApp({
+    events: [buildEvent({ reminderOffsets: [60] })],
+  });
+  responders['GET /sync'] = () => ({ status: 401, data: { code: 'unauthenticated' } });
+  await syncAgain();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listScheduled()).toEqual([]);
+});
+
+describe('in child mode', () => {
+  const HIDDEN_TEXT = 'There is a reminder for a grown-up.';
+  const reminder = buildReminder({ text: 'Call the solicitor', dueAt: '2027-02-01T09:00:00.000Z' });
+
+  async function enterChildMode() {
+    const app = await syncClosedApp({ reminders: [reminder] });
+    const { childMode } = app.session.store.getState().family.modules;
+    jest.spyOn(app.notifications, 'clear');
+    await childMode.enter({ id: 'mia', pinHash: 'hash' }, '1234');
+    await jest.advanceTimersByTimeAsync(0);
+    return { ...app, childMode };
+  }
+
+  it("hides a reminder's text", async () => {
+    expect((await enterChildMode()).listScheduled()).toMatchObject([{ body: HIDDEN_TEXT }]);
+  });
+
+  it('removes delivered notifications', async () => {
+    expect((await enterChildMode()).notifications.clear).toHaveBeenCalled();
+  });
+
+  it('keeps the text hidden after a restart', async () => {
+    const { services, listScheduled } = await enterChildMode();
+    await runBackgroundSync(new SessionController(services));
+    expect(listScheduled()).toMatchObject([{ body: HIDDEN_TEXT }]);
+  });
+
+  it('shows the text again after the exit', async () => {
+    const { childMode, listScheduled } = await enterChildMode();
+    await childMode.exitWithPassword('password');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listScheduled()).toMatchObject([{ body: reminder.text }]);
   });
 });
 

@@ -3,13 +3,14 @@ import { toWallTime, type Zone } from '../../domain/familyTime';
 import { Formatter } from '../../domain/formatter';
 import { memoizeLast } from '../../domain/memoize';
 import { listArrivals, type Correspondence } from '../../domain/notifications/listArrivals';
-import { isEnabledFor, planNotifications } from '../../domain/notifications/planNotifications';
+import { hideDetails, isEnabledFor, planNotifications } from '../../domain/notifications/planNotifications';
 import type {
   NotificationPermission,
   NotificationService,
 } from '../../services/notifications/NotificationService';
 import { coalesceCalls, Mutex } from '../../sync/scheduling';
 import type { SyncState } from '../../sync/syncState';
+import type { ChildMode } from '../childMode/ChildMode';
 import type { FamilyModule, FamilyScope } from '../FamilySession';
 import { selectHasFamily, selectPeople, selectRecords, selectSchedule, selectZone } from '../selectors';
 import { DELIVERY_GRACE_MS, reconcileScheduled } from './reconcileScheduled';
@@ -36,26 +37,35 @@ export class PhoneNotifications implements FamilyModule {
   readonly store = createStore<NotificationState>(() => ({ permission: null, isOfferDismissed: false }));
   private readonly service: NotificationService;
   private readonly deviceCalls = new Mutex();
-  private unsubscribe: (() => void) | undefined;
+  private unsubscribers: (() => void)[] = [];
   private hasRequestedToken = false;
 
   /** Resolves once the device is up to date. It never rejects: the next sync repeats a failed run. */
   readonly reconcile = coalesceCalls(() => this.updateDevice().catch(() => undefined), this.deviceCalls);
 
-  constructor(private readonly scope: FamilyScope) {
+  constructor(
+    private readonly scope: FamilyScope,
+    private readonly childMode: ChildMode,
+  ) {
     this.service = scope.services.notifications;
   }
 
+  /** A child's own device gets no notifications. */
   async start(): Promise<void> {
-    const { engine, storage } = this.scope;
+    const { engine, storage, identity } = this.scope;
+    if (identity.childId) return;
     this.store.setState({ isOfferDismissed: (await storage.get(OFFER_DISMISSED_KEY)) !== null });
-    this.unsubscribe = engine.store.subscribe((state, previous) => this.handleChange(state, previous));
+    this.unsubscribers = [
+      engine.store.subscribe((state, previous) => this.handleChange(state, previous)),
+      this.childMode.store.subscribe(({ childId }, previous) => {
+        if (childId !== previous.childId) this.replaceAll();
+      }),
+    ];
     void this.reconcile();
   }
 
   stop(): void {
-    this.unsubscribe?.();
-    this.unsubscribe = undefined;
+    for (const unsubscribe of this.unsubscribers.splice(0)) unsubscribe();
   }
 
   /** It waits for a run in progress, which could otherwise schedule after the wipe. */
@@ -75,6 +85,11 @@ export class PhoneNotifications implements FamilyModule {
   async dismissOffer(): Promise<void> {
     this.store.setState({ isOfferDismissed: true });
     await this.scope.storage.set([[OFFER_DISMISSED_KEY, 'true']]);
+  }
+
+  /** It also removes the delivered notifications, whose text a child could read. */
+  private replaceAll(): void {
+    void this.wipe().then(this.reconcile, this.reconcile);
   }
 
   private handleChange(state: SyncState, previous: SyncState): void {
@@ -99,7 +114,7 @@ export class PhoneNotifications implements FamilyModule {
 
   private async updateDevice(): Promise<void> {
     const permission = await this.service.getPermission();
-    if (!this.unsubscribe) return;
+    if (this.unsubscribers.length === 0) return;
     if (permission !== this.store.getState().permission) this.store.setState({ permission });
     const { engine, services, identity } = this.scope;
     const state = engine.store.getState();
@@ -118,7 +133,13 @@ export class PhoneNotifications implements FamilyModule {
       permission === 'granted'
         ? planNotifications(input, new Date(nowMs - DELIVERY_GRACE_MS).toISOString())
         : [];
-    await reconcileScheduled(this.service, plan, nowMs, state.clockOffsetMs);
+    const isInChildMode = this.childMode.store.getState().childId !== null;
+    await reconcileScheduled(
+      this.service,
+      isInChildMode ? plan.map(hideDetails) : plan,
+      nowMs,
+      state.clockOffsetMs,
+    );
     if (permission === 'granted' && state.isOnline && !this.hasRequestedToken)
       void this.registerDeviceToken();
   }

@@ -4,24 +4,27 @@ import { createTestPhotoService } from '../../../test/services/createTestPhotoSe
 import { ApiError, createUnreachableError } from '../../api/ApiError';
 import { ScopedStorage } from '../../sync/scopedStorage';
 import { createSyncStore } from '../../sync/syncState';
-import { openPhotoUploads } from './openPhotoUploads';
+import { PhotoUploads } from './PhotoUploads';
 
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 const failAsOffline = () => Promise.reject(createUnreachableError('offline'));
 
-/** `open` again stands for a restart: storage and files stay. */
+/** `open` again simulates a restart: storage and files stay. */
 function createDevice(respond: (operationId, options) => Promise<unknown> = async () => ({})) {
   const call = jest.fn(respond);
   const photos = createTestPhotoService();
   const memory = new MemoryStorage();
   const store = createSyncStore('family');
-  const open = () =>
-    openPhotoUploads({
+  async function open() {
+    const uploads = new PhotoUploads({
       api: { call },
       services: { photos },
       storage: new ScopedStorage(memory, ''),
       engine: { store, pull: async () => undefined },
     });
+    await uploads.start();
+    return uploads;
+  }
   async function receivePull(confirmed = {}) {
     store.update({ confirmed, cursor: { revision: 2, syncEpoch: 'epoch' } });
     await flushPromises();
@@ -101,12 +104,17 @@ describe('PhotoUploads', () => {
     expect(listUploads(uploads)).toMatchObject([{ id: 'photo' }]);
   });
 
-  it('removes queued files and cached images on a wipe', async () => {
+  it('removes queued files on a wipe', async () => {
     const { open, photos } = createDevice(failAsOffline);
     const uploads = await open();
     await addUpload(uploads, 'a');
     await uploads.wipe();
     expect(photos.files.size).toBe(0);
+  });
+
+  it('clears cached images on a wipe', async () => {
+    const { open, photos } = createDevice();
+    await (await open()).wipe();
     expect(photos.clearCaches).toHaveBeenCalled();
   });
 });

@@ -27,7 +27,7 @@ export class PhotoUploads implements FamilyModule {
   }
 
   /** Whatever an earlier run left unsent counts as failed. */
-  async load(): Promise<void> {
+  async start(): Promise<void> {
     const entries = await this.scope.storage.getAll(KEY_PREFIX);
     const storedUploads = entries.map(([, text]): StoredUpload => JSON.parse(text));
     for (const stored of sortBy(storedUploads, ({ sequenceNumber }) => sequenceNumber)) {
