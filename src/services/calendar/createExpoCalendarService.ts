@@ -13,11 +13,12 @@ import {
 import { Platform } from 'react-native';
 import { addDays } from '../../domain/calendarDate';
 import type { CalendarEntry } from '../../domain/calendarExport/calendarEntries';
+import { DAY_MS } from '../../domain/durations';
 import { lightColors } from '../../theme/colors';
 import type { CalendarService } from './CalendarService';
 
 // iOS searches 4 years at most.
-const SEARCH_RADIUS_MS = 700 * 86_400_000;
+const SEARCH_RADIUS_MS = 700 * DAY_MS;
 
 async function findCalendar(calendarId: string): Promise<ExpoCalendar | undefined> {
   return (await getCalendars(EntityTypes.EVENT)).find(({ id }) => id === calendarId);

@@ -1,44 +1,28 @@
 import { pipeline } from 'node:stream/promises';
 import { Readable } from 'node:stream';
-import { and, asc, eq, gt } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { eq } from 'drizzle-orm';
 import { ZipFile } from 'yazl';
 import type { AppContext } from '../../context.js';
 import { limitAttempts } from '../../http/limitAttempts.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import type { Reader } from '../../sync/audience.js';
 import { findRecords } from '../../sync/records.js';
-import { isReadableBy, serializeRecord, type RecordType } from '../../sync/recordType.js';
+import { serializeRecord, type RecordTable, type RecordType, type Row } from '../../sync/recordType.js';
 import { activity } from '../../sync/tables.js';
 import { accounts, sessions } from '../accounts/tables.js';
 import { photoType } from '../photos/recordType.js';
+import { readBatches } from '../records/readBatches.js';
 
-const BATCH_SIZE = 1000;
-
-type ReadableTable = PgTable & Record<'id' | 'familyId' | 'audience', PgColumn>;
-
-/** A JSON array of every row that the reader may see, read in batches so that a large family stalls no other request. */
-async function* streamRows(
-  { db }: AppContext,
-  table: ReadableTable,
-  reader: Reader,
-  serialize: (row: never) => unknown,
+/** One JSON array of the rows of every batch. */
+async function* streamJson<TRow>(
+  batches: AsyncIterable<TRow[]>,
+  serialize: (row: TRow) => unknown,
 ): AsyncGenerator<Buffer> {
-  let lastId: unknown;
+  let separator = '';
   yield Buffer.from('[');
-  for (;;) {
-    const isNext = and(isReadableBy(table, reader), lastId === undefined ? undefined : gt(table.id, lastId));
-    const rows = await db
-      .select()
-      .from(table as PgTable)
-      .where(isNext)
-      .orderBy(asc(table.id))
-      .limit(BATCH_SIZE);
-    if (rows.length === 0) break;
-    yield Buffer.from(
-      `${lastId === undefined ? '' : ','}${rows.map((row) => `\n${JSON.stringify(serialize(row as never))}`).join(',')}`,
-    );
-    lastId = rows.at(-1)?.id;
+  for await (const rows of batches) {
+    yield Buffer.from(separator + rows.map((row) => `\n${JSON.stringify(serialize(row))}`).join(','));
+    separator = ',';
   }
   yield Buffer.from('\n]\n');
 }
@@ -49,6 +33,7 @@ async function addFamilyFiles(
   reader: Reader,
   recordTypes: RecordType[],
 ): Promise<void> {
+  const scope = { db: context.db, reader };
   const addRows = (name: string, rows: AsyncGenerator<Buffer>): void =>
     zip.addReadStream(
       Readable.from(rows, { objectMode: false }).on('error', (error) => zip.emit('error', error)),
@@ -58,13 +43,15 @@ async function addFamilyFiles(
   for (const type of recordTypes)
     addRows(
       type.name,
-      streamRows(context, type.table, reader, (row) => serializeRecord(type, row, reader)),
+      streamJson(readBatches(scope, type, 'id'), (row) =>
+        serializeRecord(type, row as Row<RecordTable>, reader),
+      ),
     );
   addRows(
     'activity',
-    streamRows(context, activity, reader, (row: object) => ({ ...row, audience: undefined })),
+    streamJson(readBatches(scope, { table: activity }, 'id'), (row) => ({ ...row, audience: undefined })),
   );
-  for (const { id, kind, storageKey } of await findRecords({ db: context.db, reader }, photoType)) {
+  for (const { id, kind, storageKey } of await findRecords(scope, photoType)) {
     zip.addFile(
       context.fileStore.getPath(storageKey),
       `${kind === 'album' ? 'photos' : 'receipts'}/${id}.jpg`,

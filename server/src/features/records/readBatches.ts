@@ -1,6 +1,6 @@
 import { and, asc, inArray, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { isReadableBy, type RecordTable, type RecordType, type Row } from '../../sync/recordType.js';
+import { isReadableBy } from '../../sync/recordType.js';
 import { activity } from '../../sync/tables.js';
 import type { ExportScope } from './exportScope.js';
 
@@ -9,14 +9,16 @@ const BATCH_SIZE = 250;
 
 export type Step = typeof activity.$inferSelect;
 
+export type ReadableTable = PgTable & Record<'id' | 'familyId' | 'audience', PgColumn>;
+
 /** The reader's rows that match `condition`, ordered by `sortField` and then by id. */
-export async function* readBatches<TTable extends RecordTable>(
-  { db, reader }: ExportScope,
-  { table }: RecordType<TTable>,
-  sortField: keyof Row<TTable> & string,
+export async function* readBatches<TTable extends ReadableTable>(
+  { db, reader }: Pick<ExportScope, 'db' | 'reader'>,
+  { table }: { table: TTable },
+  sortField: keyof TTable['$inferSelect'] & string,
   condition?: SQL,
-): AsyncGenerator<Row<TTable>[]> {
-  const sortColumn = table[sortField as keyof RecordTable] as PgColumn;
+): AsyncGenerator<TTable['$inferSelect'][]> {
+  const sortColumn = table[sortField as keyof ReadableTable] as PgColumn;
   let isAfterLastRow: SQL | undefined;
   for (;;) {
     const rows = (await db
@@ -24,7 +26,7 @@ export async function* readBatches<TTable extends RecordTable>(
       .from(table as PgTable)
       .where(and(isReadableBy(table, reader), condition, isAfterLastRow))
       .orderBy(asc(sortColumn), asc(table.id))
-      .limit(BATCH_SIZE)) as Row<TTable>[];
+      .limit(BATCH_SIZE)) as TTable['$inferSelect'][];
     const lastRow = rows.at(-1);
     if (!lastRow) return;
     yield rows;

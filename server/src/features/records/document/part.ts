@@ -39,7 +39,8 @@ export function definePart<TTable extends RecordTable>(declaration: PartDeclarat
       scope.db.$count(type.table, and(isReadableBy(type.table, scope.reader), getCondition(scope, range))),
     async *renderBatches(scope, range) {
       let itemNumber = 0;
-      for await (const rows of readBatches(scope, type, sortField, getCondition(scope, range))) {
+      for await (const batch of readBatches(scope, type, sortField, getCondition(scope, range))) {
+        const rows = batch as Row<TTable>[];
         const stepsById = await readSteps(scope, type.name, rows);
         const items = rows.map(
           (row) =>
