@@ -1,9 +1,7 @@
 import { signIn } from '../support/steps';
 import type { Scene } from './scene';
-import { stateScenes } from './stateScenes';
 
 export const custodyScenes: Scene[] = [
-  ...stateScenes,
   {
     name: 'auth',
     user: 'nobody',

@@ -6,6 +6,7 @@ import { messageScenes } from './messageScenes';
 import { photoScenes } from './photoScenes';
 import { recordScenes } from './recordScenes';
 import { settingsScenes } from './settingsScenes';
+import { stateScenes } from './stateScenes';
 
 export const scenes = [
   ...custodyScenes,
@@ -16,4 +17,5 @@ export const scenes = [
   ...photoScenes,
   ...childScenes,
   ...recordScenes,
+  ...stateScenes,
 ];

@@ -60,6 +60,8 @@ export function ActivityList({ recordTypes, emptyAction }: ActivityListProps): R
       ListFooterComponent={activity.entries ? <OlderRecordsFooter older={activity} noun="changes" /> : null}
       onEndReached={() => activity.status === 'idle' && activity.loadMore()}
       windowSize={5}
+      role="group"
+      aria-label="Changes"
       tabIndex={0}
       contentContainerStyle={useContentStyle()}
     />
