@@ -21,7 +21,7 @@ const links = {
     icon: 'print',
     tone: 'warning',
     title: 'Fridge calendar',
-    detail: "Print a child's month",
+    detail: 'Print a child’s month',
   },
 } as const;
 

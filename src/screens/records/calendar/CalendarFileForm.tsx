@@ -44,7 +44,7 @@ export function CalendarFileForm(): ReactElement {
       <RangeCard presets={presets} value={range} onChange={setRange} />
       <AppText variant="detail" color="textSecondary">
         {entries.length > 0
-          ? `${formatCount(entries.length - eventCount, 'stay')} and ${formatCount(eventCount, 'event')}, for any calendar app. A file doesn't follow later changes.`
+          ? `${formatCount(entries.length - eventCount, 'stay')} and ${formatCount(eventCount, 'event')}, for any calendar app. A file doesn’t follow later changes.`
           : 'Nothing is planned on these dates. Choose others, or set a pattern first.'}
       </AppText>
       <OlderEventsNotice history={history} />

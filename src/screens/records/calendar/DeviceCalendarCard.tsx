@@ -43,7 +43,7 @@ export function DeviceCalendarCard(): ReactElement {
         </Notice>
       )}
       {status === 'failed' && (
-        <Notice text="Your phone's calendar couldn't be updated.">
+        <Notice text="Your phone’s calendar couldn’t be updated.">
           <Button
             title="Try again"
             variant="card"

@@ -31,7 +31,7 @@ export function FridgePreview({ month }: { month: FridgeMonth }): ReactElement {
       <View
         accessible
         role="img"
-        aria-label={`Preview of ${month.child.name}'s calendar for ${month.title}`}
+        aria-label={`Preview of ${month.child.name}’s calendar for ${month.title}`}
         style={styles.grid}
       >
         {month.weekdayNames.map((name) => (
@@ -57,7 +57,7 @@ export function FridgePreview({ month }: { month: FridgeMonth }): ReactElement {
         {month.homes.map(({ id, color, nameForChildren }) => (
           <Row key={id} gap="xs" style={styles.legendItem}>
             <House size={22} color={color} />
-            <AppText variant="detailStrong" style={styles.legendItem}>{`${nameForChildren}'s house`}</AppText>
+            <AppText variant="detailStrong" style={styles.legendItem}>{`${nameForChildren}’s house`}</AppText>
           </Row>
         ))}
       </Row>
