@@ -24,6 +24,12 @@ it('does not take a numeric month for the last day of a range', () => {
   ).toBe('3月2日 – 3月3日');
 });
 
+it('shows both years of a range across New Year', () => {
+  expect(createFormatter().formatDateRange({ from: '2026-01-09', to: '2027-01-09' })).toBe(
+    '9 Jan 2026 – 9 Jan 2027',
+  );
+});
+
 it('shows the year of a date in another year', () => {
   expect(createFormatter().formatDate('2028-01-22', 'dayMonth')).toBe('22 Jan 2028');
 });

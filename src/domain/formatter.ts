@@ -25,6 +25,8 @@ const dateStyles = {
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   /** 22 Jan */
   dayMonth: { day: 'numeric', month: 'short' },
+  /** 22 Jan 2027 */
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** 22 January 2027 */
   withYear: { day: 'numeric', month: 'long', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
@@ -90,6 +92,8 @@ export class Formatter {
 
   /** "22–23 Jan", "30 Jan – 2 Feb". */
   formatDateRange({ from, to }: DateRange): string {
+    if (getYear(from) !== getYear(to))
+      return [from, to].map((date) => this.formatDate(date, 'dayMonthYear')).join(' – ');
     const toText = this.formatDate(to, 'dayMonth');
     if (from === to) return toText;
     const lastDayPattern = new RegExp(`\\b${getDayOfMonth(to)}\\b`, 'g');
