@@ -1,40 +1,41 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { IconButton } from '../../../components/IconButton';
 import { PillGroup } from '../../../components/Pills';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import type { DateRange } from '../../../domain/calendarDate';
 import { usePeople } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
 import { spacing } from '../../../theme';
 import { AddMenu } from './AddMenu';
-
-export type CalendarView = 'month' | 'week';
+import { useChildFilter, useShownRange, useStep, type CalendarStore } from './calendarStore';
 
 const viewOptions = [
   { value: 'month', label: 'Month' },
   { value: 'week', label: 'Week' },
 ] as const;
 
-interface CalendarHeaderProps {
-  view: CalendarView;
-  range: DateRange;
-  childId: string | null;
-  onChangeView(view: CalendarView): void;
-  onChangeChild(childId: string | null): void;
-  onStep(direction: number): void;
+/** The only part of the header that a step re-renders. */
+function TitledHeader({
+  store,
+  ...props
+}: {
+  store: CalendarStore;
+  actions: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const formatter = useFormatter();
+  const range = useShownRange(store);
+  const title =
+    range.view === 'month' ? formatter.formatDate(range.from, 'monthYear') : formatter.formatDateRange(range);
+  return <ScreenHeader title={title} isOverlapped {...props} />;
 }
 
-export function CalendarHeader({
-  view,
-  range,
-  childId,
-  onChangeView,
-  onChangeChild,
-  onStep,
-}: CalendarHeaderProps): ReactElement {
+export function CalendarHeader({ store }: { store: CalendarStore }): ReactElement {
+  const view = useStore(store, (state) => state.view);
+  const childId = useChildFilter(store);
+  const step = useStep(store);
   const { children } = usePeople();
-  const formatter = useFormatter();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const childOptions = [
     { value: null, label: 'All' },
@@ -42,15 +43,12 @@ export function CalendarHeader({
   ];
 
   return (
-    <ScreenHeader
-      title={
-        view === 'month' ? formatter.formatDate(range.from, 'monthYear') : formatter.formatDateRange(range)
-      }
-      isOverlapped
+    <TitledHeader
+      store={store}
       actions={
         <>
-          <IconButton icon="chevron-back" label={`Previous ${view}`} onPress={() => onStep(-1)} />
-          <IconButton icon="chevron-forward" label={`Next ${view}`} onPress={() => onStep(1)} />
+          <IconButton icon="chevron-back" label={`Previous ${view}`} onPress={() => step(-1)} />
+          <IconButton icon="chevron-forward" label={`Next ${view}`} onPress={() => step(1)} />
           <IconButton icon="add" label="Add to the calendar" onPress={() => setIsMenuOpen(true)} />
         </>
       }
@@ -62,13 +60,19 @@ export function CalendarHeader({
             label="Child"
             options={childOptions}
             value={childId}
-            onChange={onChangeChild}
+            onChange={(chosenChildId) => store.setState({ chosenChildId })}
           />
         )}
-        <PillGroup isOnHeader label="View" options={viewOptions} value={view} onChange={onChangeView} />
+        <PillGroup
+          isOnHeader
+          label="View"
+          options={viewOptions}
+          value={view}
+          onChange={(nextView) => store.setState({ view: nextView })}
+        />
       </View>
       <AddMenu isVisible={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
-    </ScreenHeader>
+    </TitledHeader>
   );
 }
 

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { RowGroup } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { listNextHandovers } from '../../../domain/custody/handovers';
@@ -9,8 +9,7 @@ import { UpcomingEvents } from '../../events/UpcomingEvents';
 import { HandoverRow } from '../HandoverRow';
 import { OpenProposals } from '../proposal/OpenProposals';
 
-/** Memoized, so that changing the month does not re-render it. */
-export const ComingUp = memo(function ComingUp({ childId }: { childId: string | null }): ReactElement {
+export function ComingUp({ childId }: { childId: string | null }): ReactElement {
   const navigation = useParentNavigation();
   const people = usePeople();
   const schedule = useSchedule();
@@ -38,4 +37,4 @@ export const ComingUp = memo(function ComingUp({ childId }: { childId: string | 
       <UpcomingEvents childId={childId} />
     </>
   );
-});
+}

@@ -9,13 +9,17 @@ import { EventHistoryNotice } from '../../events/EventHistoryNotice';
 import { useEventHistory, useEventsByDate } from '../../events/useEvents';
 import { Legend } from './Legend';
 
+/** A component of its own, so that the state of the request does not re-render the grid. */
+function EventHistoryLoader({ range }: { range: DateRange }): ReactElement {
+  return <EventHistoryNotice history={useEventHistory(range)} />;
+}
+
 export function MonthView({ range, childId }: { range: DateRange; childId: string | null }): ReactElement {
   const navigation = useParentNavigation();
   const people = usePeople();
   const gridRange = getMonthGridRange(range.from, useFormatter().locale.firstWeekday);
   const days = useCalendarDays(gridRange, childId ? [childId] : people.childIds);
   const eventsByDate = useEventsByDate(gridRange, childId);
-  const history = useEventHistory(gridRange);
   const eventCountsByDate = new Map([...eventsByDate].map(([date, events]) => [date, events.length]));
   return (
     <>
@@ -26,7 +30,7 @@ export function MonthView({ range, childId }: { range: DateRange; childId: strin
         onPressDate={(date) => navigation.navigate('Day', { date })}
       />
       <Legend days={days.filter(({ date }) => isInRange(date, range))} />
-      <EventHistoryNotice history={history} />
+      <EventHistoryLoader range={gridRange} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { RowGroup } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -7,7 +7,7 @@ import { usePeople } from '../../../hooks/useFamily';
 import { useParentNavigation } from '../../../navigation/useParentNavigation';
 import { RecordLink } from '../../records/RecordLink';
 
-export const PlanLinks = memo(function PlanLinks(): ReactElement | null {
+export function PlanLinks(): ReactElement | null {
   const navigation = useParentNavigation();
   if (usePeople().children.length === 0) return null;
   return (
@@ -32,4 +32,4 @@ export const PlanLinks = memo(function PlanLinks(): ReactElement | null {
       </RowGroup>
     </>
   );
-});
+}

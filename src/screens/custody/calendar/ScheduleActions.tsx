@@ -1,12 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { usePeople } from '../../../hooks/useFamily';
 import { useParentNavigation } from '../../../navigation/useParentNavigation';
 import { NoScheduleCard } from '../NoScheduleCard';
 
-/** Memoized, so that changing the month does not re-render it. */
-export const ScheduleActions = memo(function ScheduleActions(): ReactElement {
+export function ScheduleActions(): ReactElement {
   const navigation = useParentNavigation();
   return (
     <>
@@ -33,4 +32,4 @@ export const ScheduleActions = memo(function ScheduleActions(): ReactElement {
       <NoScheduleCard />
     </>
   );
-});
+}

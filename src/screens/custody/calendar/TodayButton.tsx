@@ -1,14 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { isInRange } from '../../../domain/calendarDate';
 import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useFormatter } from '../../../hooks/useFamilyTime';
 import { spacing } from '../../../theme';
+import { useShownRange, type CalendarStore } from './calendarStore';
 
 /** It floats above the tab bar, so nothing moves when it appears. */
-export function TodayButton({ onPress }: { onPress(): void }): ReactElement {
+export function TodayButton({ store }: { store: CalendarStore }): ReactElement | null {
+  const bottomInset = useBottomInset();
+  if (isInRange(useFormatter().today, useShownRange(store))) return null;
   return (
-    <View style={[styles.container, { bottom: useBottomInset() + spacing.sm }]}>
-      <Button title="Today" label="Back to today" variant="accent" isCompact onPress={onPress} />
+    <View style={[styles.container, { bottom: bottomInset + spacing.sm }]}>
+      <Button
+        title="Today"
+        label="Back to today"
+        variant="accent"
+        isCompact
+        onPress={() => store.setState({ chosenDate: null })}
+      />
     </View>
   );
 }
