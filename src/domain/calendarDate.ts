@@ -39,7 +39,7 @@ export function getMonthEnd(date: CalendarDate): CalendarDate {
 }
 
 /** Calendar days since 1970-01-01. Each month is computed once, because reports ask for thousands of dates. */
-export function getDayNumber(date: CalendarDate): number {
+function getDayNumber(date: CalendarDate): number {
   const month = date.slice(0, 7);
   let monthDayNumber = dayNumbersByMonth.get(month);
   if (monthDayNumber === undefined) {

@@ -42,6 +42,10 @@ it("adds the device's time when it is in another zone", () => {
   expect(normalizeSpaces(text)).toBe('6:00 pm (Tue 7:00 am your time)');
 });
 
+it('keeps Gregorian dates in a locale with another default calendar', () => {
+  expect(createFormatter({ languageTag: 'th-TH' }).formatDate('2027-01-22', 'withYear')).toContain('2027');
+});
+
 it('follows a 24-hour clock setting', () => {
   expect(createFormatter({ uses24HourClock: true }).formatTime('18:00')).toBe('18:00');
 });

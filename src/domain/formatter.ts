@@ -137,7 +137,7 @@ export class Formatter {
     if (cachedText) return cachedText;
     const intlFormat =
       this.intlFormats.get(cacheKey) ??
-      new Intl.DateTimeFormat(this.locale.languageTag, { ...options, timeZone: 'UTC' });
+      new Intl.DateTimeFormat(this.locale.languageTag, { ...options, timeZone: 'UTC', calendar: 'gregory' });
     this.intlFormats.set(cacheKey, intlFormat);
     const text = intlFormat.format(new Date(instant));
     this.texts.set(cacheKey + instant, text);

@@ -18,6 +18,10 @@ function renderPolicy(contactEmail: string): Html {
         expenses, lists, routines and photos, with a history of changes.
       </li>
       <li>Your children's daily moods and ticks.</li>
+      <li>
+        For each record export, a fingerprint of the file with its creation time and date range, linked to
+        nobody.
+      </li>
     </ul>
     <p>
       Location and camera details are removed from every photo. We use no advertising, analytics or tracking,
