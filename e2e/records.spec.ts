@@ -57,7 +57,7 @@ test("lists the other parent's change in the open activity", async ({ family: { 
   const phone = await openPhone(alex);
   await phone.press('Settings');
   await phone.press(/^Activity/);
-  await expect(phone.getText("You added Mia's profile")).toBeVisible();
+  await expect(phone.getText('You added Mia’s profile')).toBeVisible();
   await addExpense(sam);
   await expect(phone.getText('Sam added the expense “School trip”')).toBeVisible();
 });

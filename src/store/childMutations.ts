@@ -20,7 +20,7 @@ export function updateChild(
     params: { id },
     body,
     effects: [{ action: 'update', type: 'children', id, fields: body }],
-    description: `Your change to ${name}'s profile`,
+    description: `Your change to ${name}’s profile`,
     typedText: [body.name, body.birthYear].filter(Boolean).join(', '),
   });
 }

@@ -26,7 +26,7 @@ export function updateFamily(
     params: { id },
     body,
     effects: [{ action: 'update', type: 'families', id, fields: body }],
-    description: "Your change to the family's details",
+    description: 'Your change to the family’s details',
     typedText: body.name,
   });
 }

@@ -43,6 +43,7 @@ export function FormSheet<TValues extends FieldValues>({
       <View style={styles.sheet}>
         <SheetHeader title={title} subtitle={subtitle} onClose={navigation.goBack} />
         <KeyboardScrollView
+          parentTop={insets.top + spacing.md}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
         >
           {children}

@@ -92,7 +92,7 @@ function describeEvent(event: FamilyEvent, { people, formatter }: ActivityContex
 }
 
 function describeChild({ name, birthYear, avatar }: Child): Subject {
-  return { name: `${name}'s profile`, values: { Name: name, Born: String(birthYear), Picture: avatar } };
+  return { name: `${name}’s profile`, values: { Name: name, Born: String(birthYear), Picture: avatar } };
 }
 
 function describeExpense(expense: Expense, { people, formatter }: ActivityContext): Subject {

@@ -45,7 +45,7 @@ it.each([
   ['overrides', 'accepted', { ...override, proposedBy: 'B' }, 'Sam applied an override'],
   ['holidayRules', 'withdrawn', buildHolidayRule(), 'Sam withdrew the holiday “Christmas”'],
   ['events', 'created', buildEvent({ title: '$& %' }), 'Sam added the event “$& %”'],
-  ['children', 'archived', children[0], "Sam deleted Mia's profile"],
+  ['children', 'archived', children[0], 'Sam deleted Mia’s profile'],
   ['expenses', 'disputed', buildExpense({ description: 'Shoes' }), 'Sam disputed the expense “Shoes”'],
   ['settlements', 'reopened', buildSettlement(), 'Sam marked a payment as not received'],
   ['families', 'timezone_proposed', families[0], 'Sam proposed a time zone change'],

@@ -26,7 +26,7 @@ export const holidayTemplatesByRegion: Record<string, HolidayTemplate[]> = {
     { name: 'Christmas', anchor: onDate(12, 25), offsetDays: -1, nightCount: 2 },
     { name: 'New Year', anchor: onDate(12, 31), offsetDays: 0, nightCount: 1 },
     { name: 'Easter', anchor: { type: 'easter' }, offsetDays: -2, nightCount: 3 },
-    { name: "Father's Day", anchor: onWeekday(6, SUNDAY, 3), ...fromTheNightBefore },
+    { name: 'Father’s Day', anchor: onWeekday(6, SUNDAY, 3), ...fromTheNightBefore },
     { name: 'Halloween', anchor: onDate(10, 31), offsetDays: 0, nightCount: 1 },
   ],
   UK: [
@@ -41,7 +41,7 @@ export const holidayTemplatesByRegion: Record<string, HolidayTemplate[]> = {
   ],
   US: [
     { name: 'Thanksgiving', anchor: onWeekday(11, THURSDAY, 4), offsetDays: -1, nightCount: 4 },
-    { name: "Mother's Day", anchor: onWeekday(5, SUNDAY, 2), ...fromTheNightBefore },
+    { name: 'Mother’s Day', anchor: onWeekday(5, SUNDAY, 2), ...fromTheNightBefore },
     { name: 'Memorial Day', anchor: onWeekday(5, MONDAY, LAST_OCCURRENCE), ...fromFridayToMonday },
     { name: 'Independence Day', anchor: onDate(7, 4), offsetDays: 0, nightCount: 1 },
     { name: 'Labor Day', anchor: onWeekday(9, MONDAY, 1), ...fromFridayToMonday },

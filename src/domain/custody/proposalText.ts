@@ -190,7 +190,7 @@ export class ProposalText {
       `${patternNames[pattern.type]}, from ${formatter.formatDate(effectiveFrom, 'short')}`,
       effectiveFrom === startDate
         ? ''
-        : `Counted from ${formatter.formatDate(startDate, 'short')}; earlier nights don't change`,
+        : `Counted from ${formatter.formatDate(startDate, 'short')}; earlier nights don’t change`,
       weekends ?? '',
       [`Handover ${formatter.formatTime(handoverTime)}`, ...weekdayTimes].join(', '),
       ...this.listScopeTerms(pattern),

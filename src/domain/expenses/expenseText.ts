@@ -31,7 +31,7 @@ export function describeTerms(
     Category: capitalize(terms.category),
     Child: getChildLabel(terms.childId, people),
     Date: formatter.formatDate(terms.date, 'dayMonth'),
-    "Payer's share": `${terms.splitPayerPct}%`,
+    'Payer’s share': `${terms.splitPayerPct}%`,
   };
 }
 

@@ -96,7 +96,7 @@ describe('describeAmountFault', () => {
   it.each([
     ['too_many_decimals', 'JPY', 'JPY has no decimals. Enter a whole amount.'],
     ['too_many_decimals', 'KWD', 'Too many decimals: KWD has 3. Type it like 12.500.'],
-    ['too_large', 'GBP', "The amount can't be more than £1,000,000.00."],
+    ['too_large', 'GBP', 'The amount can’t be more than £1,000,000.00.'],
   ])('names the cause of %s in %s', (fault, currency, expected) => {
     expect(describeAmountFault(fault, currency, british)).toBe(expected);
   });

@@ -86,7 +86,7 @@ export function describeAmountFault(fault: AmountFault, currency: string, locale
   const example = formatAmountInput(12.5 * 10 ** (exponent || 2), currency, locale.decimalSeparator);
   const texts: Record<AmountFault, string> = {
     empty: 'Enter the amount.',
-    not_a_number: `That isn't an amount. Type it like ${example}.`,
+    not_a_number: `That isn’t an amount. Type it like ${example}.`,
     other_currency: `That looks like another currency, and this expense is in ${currency}. Change the currency, or remove the sign.`,
     ambiguous: `That could mean thousands or decimals. Leave out the thousands separator, like ${example}.`,
     too_many_decimals:
@@ -94,7 +94,7 @@ export function describeAmountFault(fault: AmountFault, currency: string, locale
         ? `${currency} has no decimals. Enter a whole amount.`
         : `Too many decimals: ${currency} has ${exponent}. Type it like ${example}.`,
     not_positive: 'The amount must be more than zero.',
-    too_large: `The amount can't be more than ${formatMoney(getMaxAmountMinor(currency), currency, locale.languageTag)}.`,
+    too_large: `The amount can’t be more than ${formatMoney(getMaxAmountMinor(currency), currency, locale.languageTag)}.`,
   };
   return texts[fault];
 }

@@ -11,7 +11,7 @@ async function signIn(responder) {
 
 it('shows the reason for a 401', async () => {
   await signIn(() => ({ status: 401, data: { code: 'wrong_credentials' } }));
-  expect(screen.getByText(/That e-mail and password don't match/)).toBeOnTheScreen();
+  expect(screen.getByText(/That e-mail and password don’t match/)).toBeOnTheScreen();
 });
 
 it('shows "Can\'t connect, try again" without a server', async () => {

@@ -28,7 +28,7 @@ describe('event editor', () => {
     await press(/^Ends/);
     await press(/^Friday,? 8 January/);
     await press('Add event');
-    expect(screen.getByText("The end can't be before the start.")).toBeOnTheScreen();
+    expect(screen.getByText('The end can’t be before the start.')).toBeOnTheScreen();
     expect(findRequest('POST /events')).toBeUndefined();
   });
 

@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
+import { DAY_MS } from '../../domain/durations';
 import { useFamilyScope, usePeople } from '../../hooks/useFamily';
 import { useFormatter, useNow } from '../../hooks/useFamilyTime';
 
-const UNDO_PERIOD_MS = 24 * 60 * 60_000;
+const UNDO_PERIOD_MS = DAY_MS;
 
 /** Lets the inviter remove whoever used the code, for a day. */
 export function UndoJoinCard(): ReactElement | null {

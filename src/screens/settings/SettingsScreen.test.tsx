@@ -58,7 +58,7 @@ it('shows a wrong current password under its field', async () => {
   await press('Save password');
   expect(screen.getByLabelText('Current password')).toHaveProp(
     'accessibilityHint',
-    "That password isn't right.",
+    'That password isn’t right.',
   );
 });
 

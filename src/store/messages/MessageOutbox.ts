@@ -6,6 +6,8 @@ import { coalesceCalls, Mutex } from '../../sync/scheduling';
 import type { FamilyModule, FamilyScope } from '../FamilySession';
 import { sendMessageCommand } from './messageRequests';
 
+/** A new version must migrate the stored entries, which are the only copy. */
+const FORMAT_VERSION = 1;
 const DRAFT_KEY = 'messages:draft';
 const OUTBOX_KEY_PREFIX = 'messages:outbox:';
 
@@ -84,7 +86,9 @@ export class MessageOutbox implements FamilyModule {
       body: body.trim(),
       attachment,
     };
-    await this.scope.storage.set([[OUTBOX_KEY_PREFIX + message.id, JSON.stringify(message)]]);
+    await this.scope.storage.set([
+      [OUTBOX_KEY_PREFIX + message.id, JSON.stringify({ ...message, formatVersion: FORMAT_VERSION })],
+    ]);
     this.store.setState({ outgoing: [...this.outgoing, { ...message, status: 'sending' }] });
     // Anything typed while the message was being stored starts the next draft.
     const currentBody = this.store.getState().draft.body;

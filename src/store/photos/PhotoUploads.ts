@@ -5,6 +5,8 @@ import { coalesceCalls } from '../../sync/scheduling';
 import type { FamilyModule, FamilyScope } from '../FamilySession';
 import { getFileName, sendUpload, type StoredUpload, type Upload } from './upload';
 
+/** A new version must migrate the stored entries, which are the only copy. */
+const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'upload:';
 
 /** The photos and receipts that the server does not have yet. They are sent one at a time and block no edit. */
@@ -41,7 +43,9 @@ export class PhotoUploads implements FamilyModule {
     if (this.uploads.some(({ id }) => id === fields.id)) return;
     const stored = { ...fields, sequenceNumber: this.nextSequenceNumber++ };
     await this.scope.services.photos.saveFile(getFileName(stored.id), uri);
-    await this.scope.storage.set([[KEY_PREFIX + stored.id, JSON.stringify(stored)]]);
+    await this.scope.storage.set([
+      [KEY_PREFIX + stored.id, JSON.stringify({ ...stored, formatVersion: FORMAT_VERSION })],
+    ]);
     await this.show(stored, 'waiting');
     void this.sendAll();
   }

@@ -59,7 +59,7 @@ describe('ChildDevicesScreen', () => {
 describe('PairDeviceScreen', () => {
   it.each([
     [{ data: { token: 'token', identity: miaIdentity } }, 'Hi Mia!'],
-    [{ status: 404, data: { code: 'pairing_code_not_valid', field: 'code' } }, /^That code didn't work/],
+    [{ status: 404, data: { code: 'pairing_code_not_valid', field: 'code' } }, /^That code didn’t work/],
   ])('after %j shows %s', async (response, expectedText) => {
     await renderApp({ identity: null, responders: { 'POST /auth/pair': () => response } });
     await press('I’m a child');

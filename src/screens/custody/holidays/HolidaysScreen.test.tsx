@@ -52,5 +52,5 @@ it('refuses an exchange whose parts share a night', async () => {
   for (const cell of screen.getAllByRole('button', { name: /^Friday,? 15 January/ }).slice(-2))
     fireEvent.press(cell);
   await press('Send to Sam');
-  expect(screen.getByText("The two parts of an exchange can't share a night.")).toBeOnTheScreen();
+  expect(screen.getByText('The two parts of an exchange can’t share a night.')).toBeOnTheScreen();
 });

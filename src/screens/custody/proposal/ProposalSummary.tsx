@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { NightStrip } from '../../../components/calendar/NightStrip';
 import { Column, Row } from '../../../components/Layout';
@@ -57,5 +57,6 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }): ReactElem
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   titleRow: { justifyContent: 'space-between', rowGap: 2, marginBottom: 2 },
-  greyed: { filter: 'grayscale(1)' },
+  // iOS has no grayscale filter.
+  greyed: { filter: 'grayscale(1)', opacity: Platform.OS === 'ios' ? 0.5 : 1 },
 });
