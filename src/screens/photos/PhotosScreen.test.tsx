@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPhoto } from '../../../test/expenseFactories';
-import { fill, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
 import { buildPickedPhoto } from '../../../test/services/createTestPhotoService';
 
 const beach = buildPhoto({ id: 'beach', caption: 'Beach' });
@@ -59,6 +59,7 @@ describe('Photos', () => {
     await press(/^Photo, Beach/);
     await press('Delete photo');
     await press('Delete for everyone');
+    await advanceTime(100);
     expect(findRequest('DELETE /photos/beach')).toBeDefined();
   });
 });
