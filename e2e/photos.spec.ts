@@ -29,7 +29,7 @@ test('refuses each unusable file with its reason and uploads the other 10', asyn
     'big.jpg wasn’t added. This photo is larger than 15 MB.',
     'animation.jpg wasn’t added. Only JPEG, PNG and HEIC photos can be added.',
     'notes.jpg wasn’t added. Only JPEG, PNG and HEIC photos can be added.',
-    "cut.jpg wasn’t added. This photo is damaged and can't be opened.",
+    'cut.jpg wasn’t added. This photo is damaged and can’t be opened.',
     'huge.jpg wasn’t added. This photo is larger than 60 megapixels.',
     'photo-11.jpg wasn’t added. You can add up to 10 photos at once.',
   ]);
