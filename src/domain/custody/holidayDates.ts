@@ -11,6 +11,8 @@ import {
 import type { HolidayAnchor, HolidayRule } from './types';
 
 export const LAST_OCCURRENCE = -1;
+/** A year in which every fixed-date anchor exists. */
+export const LEAP_YEAR = 2024;
 
 /** Western Easter Sunday, by Gauss's algorithm in Lichtenberg's form. */
 function getEasterSunday(year: number): CalendarDate {

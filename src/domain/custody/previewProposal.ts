@@ -1,3 +1,4 @@
+import { fieldLimits } from '../../api/generated/fieldLimits';
 import { addDays, addMonths, createRange, getLaterDate, listDates, type CalendarDate } from '../calendarDate';
 import { groupBy } from '../collections';
 import { countNights } from './countNights';
@@ -9,7 +10,7 @@ import type { Night, Pattern, Schedule } from './types';
 const accepted = { status: 'accepted', decidedAt: '9999-12-31T00:00:00.000Z' } as const;
 // Holidays alternate, so two years show a whole cycle.
 const RULE_PREVIEW_MONTH_COUNT = 24;
-const MAX_HOLIDAY_NIGHT_COUNT = 90;
+const MAX_HOLIDAY_NIGHT_COUNT = fieldLimits.proposeHolidayRules.rules.nightCount.maximum;
 
 export interface PreviewContext {
   schedule: Schedule;

@@ -11,7 +11,7 @@ import type { Formatter } from '../formatter';
 import type { People } from '../people';
 import { formatCount, joinNames } from '../text';
 import { getHandoverDetails } from './handovers';
-import { getAnchorDate, getHolidayOccurrence, LAST_OCCURRENCE } from './holidayDates';
+import { getAnchorDate, getHolidayOccurrence, LAST_OCCURRENCE, LEAP_YEAR } from './holidayDates';
 import type { HolidayTemplate } from './holidayTemplates';
 import { patternNames } from './patternPresets';
 import {
@@ -33,7 +33,6 @@ export const ordinalNames: Record<number, string> = {
   [LAST_OCCURRENCE]: 'Last',
 };
 
-const LEAP_YEAR = 2024;
 const PREVIEW_YEAR_COUNT = 3;
 
 type Stay = DateRange & Pick<Override, 'childIds' | 'startTime' | 'endTime'>;

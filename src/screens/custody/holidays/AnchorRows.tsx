@@ -3,12 +3,10 @@ import { RowGroup } from '../../../components/Card';
 import { ChoiceRow } from '../../../components/form/ChoiceRow';
 import { Notice } from '../../../components/Notice';
 import { createDate, getDayOfMonth, getMonthEnd } from '../../../domain/calendarDate';
-import { LAST_OCCURRENCE } from '../../../domain/custody/holidayDates';
+import { LAST_OCCURRENCE, LEAP_YEAR } from '../../../domain/custody/holidayDates';
 import { ordinalNames } from '../../../domain/custody/proposalText';
 import type { HolidayAnchor } from '../../../domain/custody/types';
 import { useFormatter } from '../../../hooks/useFamilyTime';
-
-const LEAP_YEAR = 2024;
 
 const typeChoices = [
   { value: 'fixed_date', label: 'A date', detail: 'Like 25 December' },
