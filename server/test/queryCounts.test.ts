@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { beforeAll, expect, it, vi } from 'vitest';
 import { createFamily, type TestFamily } from '../dev/factories.js';
+import { findSession } from '../src/features/accounts/sessions.js';
 import { setUpServer } from './support/testServer.js';
 
 const server = setUpServer();
@@ -40,10 +41,16 @@ it('answers a sync with one changed type in 7 queries', async () => {
   expect(await countQueries(() => family.alex.api.call('GET', `/sync?since=${revision}`))).toBe(7);
 });
 
-it('creates an event in 9 queries', async () => {
-  expect(await countQueries(() => family.alex.api.create('/events', event))).toBe(9);
+it('creates an event in 8 queries', async () => {
+  expect(await countQueries(() => family.alex.api.create('/events', event))).toBe(8);
 });
 
 it('lists records in 2 queries', async () => {
   expect(await countQueries(() => family.alex.api.call('GET', '/events'))).toBe(2);
+});
+
+it('finds the sessions of simultaneous calls in 1 query', async () => {
+  const tokens = [family.alex.api.token, family.sam.api.token];
+  const findSessions = () => Promise.all(tokens.map((token) => findSession(server.context.db, token)));
+  expect(await countQueries(findSessions)).toBe(1);
 });

@@ -1,5 +1,9 @@
+import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { AppContext } from '../context.js';
+import { batchQueries } from '../db/batchQueries.js';
+import { toLoggableError } from '../db/safeError.js';
+import { prepareOnce } from '../db/transaction.js';
 import type { Audience } from '../sync/audience.js';
 
 const CHANNEL = 'family_notices';
@@ -25,12 +29,23 @@ function mergeEvents(events: SocketEvent[]): SocketEvent[] {
   return [...audiencesByType].map(([type, audience]) => ({ type, audience }));
 }
 
+const getNotifyStatement = prepareOnce((db) =>
+  db
+    .select({ result: sql`pg_notify(${CHANNEL}, payload)` })
+    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`)
+    .prepare('publish_notices'),
+);
+
+const sendPayload = batchQueries((db, payloads: readonly string[]) =>
+  getNotifyStatement(db).execute({ payloads }),
+);
+
 /** Call it after commit: NOTIFY inside a transaction serializes all commits. A failure must not fail the committed write. */
-export async function publishNotice({ pool, logger }: AppContext, notice: Notice): Promise<void> {
+export async function publishNotice({ db, logger }: AppContext, notice: Notice): Promise<void> {
   const payload = notice.kind === 'changed' ? { ...notice, events: mergeEvents(notice.events) } : notice;
-  await pool
-    .query({ name: 'publish_notice', text: 'select pg_notify($1, $2)' }, [CHANNEL, JSON.stringify(payload)])
-    .catch((error: Error) => logger.warn({ reason: error.message }, 'notice not published'));
+  await sendPayload(db, JSON.stringify(payload)).catch((error: Error) =>
+    logger.warn({ reason: toLoggableError(error).message }, 'notice not published'),
+  );
 }
 
 interface NoticeHandlers {

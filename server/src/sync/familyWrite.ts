@@ -8,6 +8,11 @@ import { createAccessRevokedError } from '../http/access.js';
 import { publishNotice } from '../realtime/notices.js';
 import { saveChanges, type Change } from './saveChanges.js';
 
+export interface WriteResponse {
+  revision: number;
+  serverTime: string;
+}
+
 /** The context inside one family's write transaction: `db` is that transaction. */
 export interface FamilyWrite extends AppContext {
   /** Read, like `parents`, after the family row was locked. */
@@ -17,6 +22,9 @@ export interface FamilyWrite extends AppContext {
   now: string;
   /** When the user made the edit, clamped to `now`. It becomes `updatedAt`. */
   editedAt: string;
+  /** Whether an earlier write had the same idempotency key. `response` is then that write's. */
+  isRepeated: boolean;
+  response: WriteResponse;
   changes: Change[];
 }
 
@@ -25,6 +33,7 @@ interface WriteOptions {
   /** The parent or child who writes; null for the server itself. */
   actorId: string | null;
   editedAt?: string;
+  idempotencyKey?: string;
 }
 
 /** Incrementing the revision locks the family row, so a family's writes commit in revision order. */
@@ -37,28 +46,46 @@ const getLockStatement = prepareOnce((db) =>
     .prepare('lock_family'),
 );
 
-const getParentsStatement = prepareOnce((db) =>
-  db
-    .select()
+/** Also stores the idempotency key, which saves a round trip. `storedResponse` is null unless the key was stored before. */
+const getParentsStatement = prepareOnce((db) => {
+  const familyId = sql.placeholder('familyId');
+  const actorId = sql.placeholder('actorId');
+  const key = sql.placeholder('idempotencyKey');
+  const insertedKey = db.$with('inserted_key', {}).as(sql`
+    insert into idempotency_keys (family_id, actor_id, key, response, created_at)
+    select ${familyId}, ${actorId}, ${key}, ${sql.placeholder('response')}, ${sql.placeholder('now')}
+    where ${key}::uuid is not null
+    on conflict do nothing`);
+  // The statement's snapshot does not include its own insert.
+  const storedResponse = sql<WriteResponse | null>`(
+    select response from idempotency_keys where (family_id, actor_id, key) = (${familyId}, ${actorId}, ${key}))`;
+  return db
+    .with(insertedKey)
+    .select({ parent: parents, storedResponse })
     .from(parents)
-    .where(eq(parents.familyId, sql.placeholder('familyId')))
-    .prepare('list_parents'),
-);
+    .where(eq(parents.familyId, familyId))
+    .prepare('list_parents');
+});
 
 async function beginWrite(context: AppContext, db: Database, options: WriteOptions): Promise<FamilyWrite> {
-  const { familyId } = options;
+  const { familyId, actorId, editedAt, idempotencyKey = null } = options;
   const [family] = await getLockStatement(db).execute({ familyId });
   if (!family) throw createAccessRevokedError();
 
   const now = context.clock.now().toISOString();
+  const response = { revision: family.revision, serverTime: now };
+  const rows = await getParentsStatement(db).execute({ familyId, actorId, idempotencyKey, response, now });
+  const storedResponse = rows[0]?.storedResponse ?? null;
   return {
     ...context,
     db,
     family,
-    parents: await getParentsStatement(db).execute({ familyId }),
-    actorId: options.actorId,
+    parents: rows.map(({ parent }) => parent),
+    actorId,
     now,
-    editedAt: options.editedAt && options.editedAt < now ? options.editedAt : now,
+    editedAt: editedAt && editedAt < now ? editedAt : now,
+    isRepeated: storedResponse !== null,
+    response: storedResponse ?? response,
     changes: [],
   };
 }

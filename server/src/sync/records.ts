@@ -1,6 +1,7 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { getOnlyRow, type Database } from '../db/client.js';
+import { insertRows } from '../db/insertRows.js';
 import { ApiError } from '../http/errors.js';
 import type { Reader } from './audience.js';
 import type { FamilyWrite } from './familyWrite.js';
@@ -83,11 +84,7 @@ export async function insertRecords<TTable extends RecordTable>(
     const row = { ...fields, familyId: write.family.id, createdAt: write.now, updatedAt: write.editedAt };
     return { ...row, audience: type.getAudience?.(row as Row<TTable>) ?? write.family.parentIds };
   });
-  const rows = (await write.db
-    .insert(type.table as PgTable)
-    .values(values)
-    .onConflictDoNothing({ target: type.table.id })
-    .returning()) as Row<TTable>[];
+  const rows = (await insertRows(write.db, type.table, values)) as Row<TTable>[];
   if (rows.length < values.length) {
     throw new ApiError(409, 'duplicate_id', `id already exists in ${type.name}`, { field: 'id' });
   }
@@ -123,6 +120,26 @@ export async function updateRecord<TTable extends RecordTable>(
   const updatedRow = getOnlyRow(rows) as Row<TTable>;
   trackChange(write, type, action, row, updatedRow);
   return updatedRow;
+}
+
+/** Like `updateRecord` for all of the family's rows that match `condition`, in two queries. `fields` must not affect the audience. */
+export async function updateRecords<TTable extends RecordTable>(
+  write: FamilyWrite,
+  type: RecordType<TTable>,
+  condition: SQL | undefined,
+  fields: Partial<Fields<TTable>>,
+  action: string,
+): Promise<void> {
+  const { table } = type;
+  const previousRowsById = new Map(
+    (await findFamilyRecords(write, type, condition)).map((row) => [row.id, row]),
+  );
+  const rows = (await write.db
+    .update(table as PgTable)
+    .set({ ...fields, updatedAt: sql`greatest(${table.updatedAt}, ${write.editedAt})` })
+    .where(and(eq(table.familyId, write.family.id), condition))
+    .returning()) as Row<TTable>[];
+  for (const row of rows) trackChange(write, type, action, previousRowsById.get(row.id) ?? null, row);
 }
 
 /** Last write wins: refuses an edit made before the record's last change. */

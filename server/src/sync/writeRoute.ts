@@ -1,14 +1,11 @@
-import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../context.js';
-import { prepareOnce } from '../db/transaction.js';
 import { createAccessRevokedError, type MemberSession } from '../http/access.js';
 import { idSchema, instantSchema } from '../http/fields.js';
 import { parseInput } from '../http/parseInput.js';
 import { defineRoute, type Route, type RouteDeclaration } from '../http/route.js';
 import type { Reader } from './audience.js';
-import { runFamilyWrite, type FamilyWrite } from './familyWrite.js';
-import { idempotencyKeys } from './tables.js';
+import { runFamilyWrite, type FamilyWrite, type WriteResponse } from './familyWrite.js';
 
 /** A write made by a signed-in parent or a paired child. */
 export interface MemberWrite extends FamilyWrite {
@@ -24,22 +21,6 @@ export const writeResponseSchema = z
 
 export const writeHeadersSchema = z.object({ 'idempotency-key': idSchema });
 
-type WriteResponse = z.infer<typeof writeResponseSchema>;
-
-const getKeyStatement = prepareOnce((db) =>
-  db
-    .insert(idempotencyKeys)
-    .values({
-      familyId: sql.placeholder('familyId'),
-      actorId: sql.placeholder('actorId'),
-      key: sql.placeholder('idempotencyKey'),
-      response: sql.placeholder('response'),
-      createdAt: sql.placeholder('now'),
-    })
-    .onConflictDoNothing()
-    .prepare('store_idempotency_key'),
-);
-
 /** Runs `apply` at most once per `idempotencyKey`. A repeated key returns the stored response. */
 export function runMemberWrite(
   context: AppContext,
@@ -47,37 +28,15 @@ export function runMemberWrite(
   apply: (write: MemberWrite) => Promise<unknown>,
 ): Promise<WriteResponse> {
   const { familyId, id: actorId } = reader;
-  return runFamilyWrite(context, { familyId, actorId, editedAt }, async (write) => {
+  return runFamilyWrite(context, { familyId, actorId, editedAt, idempotencyKey }, async (write) => {
     // The parent may have left between authentication and the family lock.
     const isActiveParent = write.parents.some(
       (parent) => parent.id === actorId && parent.status === 'active',
     );
     if (reader.role === 'parent' && !isActiveParent) throw createAccessRevokedError();
 
-    const response = { revision: write.family.revision, serverTime: write.now };
-    const inserted = await getKeyStatement(write.db).execute({
-      familyId,
-      actorId,
-      idempotencyKey,
-      response,
-      now: write.now,
-    });
-    if (inserted.rowCount === 1) {
-      await apply({ ...write, reader });
-      return response;
-    }
-
-    const [stored] = await write.db
-      .select()
-      .from(idempotencyKeys)
-      .where(
-        and(
-          eq(idempotencyKeys.familyId, familyId),
-          eq(idempotencyKeys.actorId, actorId),
-          eq(idempotencyKeys.key, idempotencyKey),
-        ),
-      );
-    return writeResponseSchema.parse(stored?.response);
+    if (!write.isRepeated) await apply({ ...write, reader });
+    return write.response;
   });
 }
 

@@ -1,5 +1,6 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
+import { batchQueries } from '../../db/batchQueries.js';
 import { getOnlyRow, type Database } from '../../db/client.js';
 import { prepareOnce } from '../../db/transaction.js';
 import type { Session } from '../../http/access.js';
@@ -15,6 +16,7 @@ function selectSessions(db: Database, condition: SQL | undefined) {
   return db
     .select({
       id: sessions.id,
+      tokenHash: sessions.tokenHash,
       accountId: sessions.accountId,
       revokedAt: sessions.revokedAt,
       parentId: parents.id,
@@ -53,12 +55,20 @@ function toSession({
   };
 }
 
-const getByTokenStatement = prepareOnce((db) =>
-  selectSessions(db, eq(sessions.tokenHash, sql.placeholder('tokenHash'))).prepare('find_session'),
+const getByTokensStatement = prepareOnce((db) =>
+  selectSessions(db, sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`).prepare(
+    'find_sessions_by_tokens',
+  ),
 );
 
-export async function findSession(db: Database, token: string): Promise<Session | undefined> {
-  return (await getByTokenStatement(db).execute({ tokenHash: hashToken(token) })).map(toSession)[0];
+const findByTokenHash = batchQueries(async (db, tokenHashes: readonly string[]) => {
+  const rows = await getByTokensStatement(db).execute({ tokenHashes });
+  const sessionsByTokenHash = new Map(rows.map((row) => [row.tokenHash, toSession(row)]));
+  return tokenHashes.map((tokenHash) => sessionsByTokenHash.get(tokenHash));
+});
+
+export function findSession(db: Database, token: string): Promise<Session | undefined> {
+  return findByTokenHash(db, hashToken(token));
 }
 
 const getByIdsStatement = prepareOnce((db) =>
