@@ -1,16 +1,14 @@
-import { ilike } from 'drizzle-orm';
 import { z } from 'zod';
 import { createTextSchema, idParamsSchema, idSchema } from '../../http/fields.js';
 import { defineReadRoutes } from '../../sync/readRoutes.js';
 import { defineWriteRoute } from '../../sync/writeRoute.js';
 import type { Feature } from '../feature.js';
 import { messageType } from './recordType.js';
+import { getSearchCondition } from './search.js';
 import { editMessage, markMessagesRead, purgeMessages, sendMessage } from './service.js';
-import { ATTACHMENT_TYPES, messages } from './tables.js';
+import { ATTACHMENT_TYPES } from './tables.js';
 
 const bodySchema = createTextSchema(1, 2000);
-
-const escapeLikePattern = (text: string): string => text.replace(/[\\%_]/g, '\\$&');
 
 export const messagesFeature: Feature = {
   recordTypes: [messageType],
@@ -23,10 +21,11 @@ export const messagesFeature: Feature = {
       sortField: 'sentAt',
       filter: {
         query: z.object({
-          search: createTextSchema(1, 200).optional().describe('Text that body contains, in any case.'),
+          search: createTextSchema(1, 200)
+            .optional()
+            .describe('Words that body must all contain, in any order and case.'),
         }),
-        getCondition: ({ search }) =>
-          search ? ilike(messages.body, `%${escapeLikePattern(search)}%`) : undefined,
+        getCondition: ({ search }) => (search ? getSearchCondition(search) : undefined),
       },
     }),
     defineWriteRoute({

@@ -29,6 +29,8 @@ export const messages = pgTable(
     index('messages_unread_index')
       .on(table.familyId)
       .where(sql`read_by = '{}'`),
+    // Needs the pg_trgm extension. Without it, a search for a rare word reads the whole thread.
+    index('messages_search_index').using('gin', table.body.op('gin_trgm_ops')),
   ],
 );
 
