@@ -7,8 +7,8 @@ import { setUpServer } from './support/testServer.js';
 const server = setUpServer();
 
 /** The file's records, split at CRLF. The byte order mark is kept. */
-async function downloadLines({ api }) {
-  const response = await fetch(`${server.url}/exports/expenses.csv`, {
+async function downloadLines({ api }, query = '') {
+  const response = await fetch(`${server.url}/exports/expenses.csv${query}`, {
     headers: { Authorization: `Bearer ${api.token}` },
   });
   return Buffer.from(await response.arrayBuffer())
@@ -42,10 +42,17 @@ it.each([
   ['Shoes, "red"', '"Shoes, ""red"""'],
   ['One\ntwo', '"One\ntwo"'],
   ['a;=1+1', '"a;=1+1"'],
+  ['a\t=1+1', '"a\t=1+1"'],
 ])('keeps the description %j as text', async (description, cell) => {
   const { alex } = await createFamily(server.url);
   await addExpense(alex, { description });
   expect((await downloadLines(alex))[1]).toContain(`2027-01-08,${cell},School,`);
+});
+
+it('writes a decimal comma between semicolons when asked', async () => {
+  const { alex } = await createFamily(server.url);
+  await addExpense(alex, { amountMinor: 1001, currency: 'KWD' });
+  expect((await downloadLines(alex, '?decimalSeparator=,'))[1]).toContain('KWD;"1,001";Alex;"0,500";Sam');
 });
 
 it('totals accepted expenses only, per currency', async () => {

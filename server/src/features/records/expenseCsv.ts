@@ -24,6 +24,13 @@ const COLUMNS = [
   'Balance',
 ] as const;
 
+export const DECIMAL_SEPARATORS = ['.', ','] as const;
+
+/** A spreadsheet reads numbers by its locale: one that expects a decimal comma takes 1.001 for a thousand and one. */
+interface CsvScope extends ExportScope {
+  decimalSeparator: (typeof DECIMAL_SEPARATORS)[number];
+}
+
 type CsvRow = Partial<Record<(typeof COLUMNS)[number], string>>;
 
 interface Balance {
@@ -49,18 +56,25 @@ function readBalances({ db, reader }: ExportScope): Promise<Balance[]> {
 }
 
 /** No amount is negative, because `escape_formulas` turns a leading minus sign into text. */
-function formatRows(rows: CsvRow[], isFirstChunk = false): string {
+function formatRows({ decimalSeparator }: CsvScope, rows: CsvRow[], isFirstChunk = false): string {
   return stringify(rows, {
     columns: [...COLUMNS],
     header: isFirstChunk,
     bom: isFirstChunk,
+    delimiter: decimalSeparator === ',' ? ';' : ',',
     record_delimiter: 'windows',
-    quoted_match: /[\r\n;]/,
+    // LibreOffice splits at all three delimiters, which could start a cell with a formula.
+    quoted_match: /[\r\n,;\t]/,
     escape_formulas: true,
   });
 }
 
-function describeExpense({ getName }: ExportScope, expense: ExpenseRow): CsvRow {
+function formatAmount({ decimalSeparator }: CsvScope, amountMinor: number, currency: string): string {
+  return formatDecimal(amountMinor, currency).replace('.', decimalSeparator);
+}
+
+function describeExpense(scope: CsvScope, expense: ExpenseRow): CsvRow {
+  const { getName } = scope;
   const { amountMinor, owedMinor, currency, status } = expense;
   return {
     Date: expense.date,
@@ -68,36 +82,44 @@ function describeExpense({ getName }: ExportScope, expense: ExpenseRow): CsvRow 
     Category: capitalize(expense.category),
     Child: expense.childId ? getName(expense.childId) : 'All children',
     Currency: currency,
-    Amount: formatDecimal(amountMinor, currency),
+    Amount: formatAmount(scope, amountMinor, currency),
     'Paid by': getName(expense.payerId),
-    "Payer's share": formatDecimal(amountMinor - owedMinor, currency),
+    "Payer's share": formatAmount(scope, amountMinor - owedMinor, currency),
     'Other parent': getName(expense.debtorId),
-    "Other parent's share": formatDecimal(owedMinor, currency),
+    "Other parent's share": formatAmount(scope, owedMinor, currency),
     Status: capitalize(status),
     'Dispute note': expense.disputeNote ?? '',
-    'Still owed': formatDecimal(status === 'accepted' ? owedMinor : 0, currency),
+    'Still owed': formatAmount(scope, status === 'accepted' ? owedMinor : 0, currency),
   };
 }
 
-function describeBalance(
-  { getName, reader }: ExportScope,
-  { otherParentId, currency, netMinor }: Balance,
-): CsvRow {
+function describeBalance(scope: CsvScope, { otherParentId, currency, netMinor }: Balance): CsvRow {
+  const { getName, reader } = scope;
   const [debtorId, creditorId] = netMinor > 0 ? [otherParentId, reader.id] : [reader.id, otherParentId];
   return {
     Description:
       netMinor === 0 ? 'Balance: all square' : `Balance: ${getName(debtorId)} owes ${getName(creditorId)}`,
     Currency: currency,
-    Balance: formatDecimal(Math.abs(netMinor), currency),
+    Balance: formatAmount(scope, Math.abs(netMinor), currency),
   };
 }
 
 /** Every expense that the reader can see, then one total per currency and co-parent. */
-export async function renderExpenseCsv(scope: ExportScope): Promise<string> {
-  const chunks = [formatRows([], true)];
+export async function renderExpenseCsv(scope: CsvScope): Promise<string> {
+  const chunks = [formatRows(scope, [], true)];
   for await (const rows of readBatches(scope, expenseType, 'date'))
-    chunks.push(formatRows(rows.map((row) => describeExpense(scope, row))));
+    chunks.push(
+      formatRows(
+        scope,
+        rows.map((row) => describeExpense(scope, row)),
+      ),
+    );
   const balances = await readBalances(scope);
-  chunks.push(formatRows(balances.map((balance) => describeBalance(scope, balance))));
+  chunks.push(
+    formatRows(
+      scope,
+      balances.map((balance) => describeBalance(scope, balance)),
+    ),
+  );
   return chunks.join('');
 }

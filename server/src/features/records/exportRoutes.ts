@@ -6,7 +6,7 @@ import { defineRoute } from '../../http/route.js';
 import { createExport } from './createExport.js';
 import type { DateRange } from './document/part.js';
 import { countSectionItems, SECTIONS } from './document/renderDocument.js';
-import { renderExpenseCsv } from './expenseCsv.js';
+import { DECIMAL_SEPARATORS, renderExpenseCsv } from './expenseCsv.js';
 import { readSnapshot } from './exportScope.js';
 
 const rangeSchema = z.object({ from: dateSchema, to: dateSchema });
@@ -54,10 +54,16 @@ export const exportRoutes = [
     method: 'get',
     path: '/exports/expenses.csv',
     access: 'parent',
+    query: z.object({
+      decimalSeparator: z
+        .enum(DECIMAL_SEPARATORS)
+        .default('.')
+        .describe('With a comma, semicolons separate the cells.'),
+    }),
     produces: 'text/csv',
-    async handle({ context, request, response, session: { reader } }) {
+    async handle({ context, request, response, session: { reader }, query }) {
       await limitAttempts(context, request, 'download_expense_csv', reader.id);
-      const csv = await readSnapshot(context, reader, renderExpenseCsv);
+      const csv = await readSnapshot(context, reader, (scope) => renderExpenseCsv({ ...scope, ...query }));
       response.attachment('twinporch-expenses.csv').send(csv);
     },
   }),
