@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/errors.js';
-import { findRecords, getRecord, insertRecord, updateRecord } from '../../sync/records.js';
+import { findRecords, getRecord, insertRecord, updateRecord, updateRecords } from '../../sync/records.js';
 import type { MemberWrite } from '../../sync/writeRoute.js';
 import { expenseType, settlementType } from './recordTypes.js';
 import { notifyAboutExpenses } from './service.js';
 import { expenses, type ExpenseRow } from './tables.js';
-import { updateExpenses } from './updateExpenses.js';
 
 interface Balance {
   otherParentId: string;
@@ -43,7 +42,7 @@ async function settleBalance(write: MemberWrite, balance: Balance): Promise<void
     expenseCount: expenseIds.length,
   });
   const isListed = sql`${expenses.id} = any(${sql.param(expenseIds)})`;
-  await updateExpenses(write, isListed, { status: 'settled', settlementId }, 'settled');
+  await updateRecords(write, expenseType, isListed, { status: 'settled', settlementId }, 'settled');
 }
 
 /** Creates one settlement per currency and co-parent. The family lock orders simultaneous requests. */
@@ -65,8 +64,9 @@ export async function markNotReceived(write: MemberWrite, id: string): Promise<v
     throw new ApiError(403, 'not_creditor', `id ${id} can be reopened only by its creditor`);
   if (settlement.notReceivedAt) return;
   await updateRecord(write, settlementType, settlement, { notReceivedAt: write.now }, 'reopened');
-  await updateExpenses(
+  await updateRecords(
     write,
+    expenseType,
     eq(expenses.settlementId, id),
     { status: 'accepted', settlementId: null },
     'reopened',

@@ -5,7 +5,7 @@ import { ApiError } from '../../http/errors.js';
 import { publishNotice } from '../../realtime/notices.js';
 import type { Reader } from '../../sync/audience.js';
 import { runFamilyWrite, type FamilyWrite } from '../../sync/familyWrite.js';
-import { deleteRecords, findFamilyRecords, updateRecord } from '../../sync/records.js';
+import { deleteRecords, findFamilyRecords, updateRecord, updateRecords } from '../../sync/records.js';
 import { activity } from '../../sync/tables.js';
 import { deleteActivity } from '../activity/deleteActivity.js';
 import { voidProposalsAndDecisions } from '../custody/membership.js';
@@ -13,7 +13,6 @@ import { eventType } from '../events/recordTypes.js';
 import { events } from '../events/tables.js';
 import { expenseType, settlementType } from '../expenses/recordTypes.js';
 import { expenses, settlements } from '../expenses/tables.js';
-import { updateExpenses } from '../expenses/updateExpenses.js';
 import { familyType } from '../families/recordType.js';
 import type { Feature } from '../feature.js';
 import { messageType } from '../messages/recordType.js';
@@ -38,8 +37,9 @@ async function voidActions(write: FamilyWrite, parentId: string): Promise<void> 
     eq(expenses.debtorId, parentId),
     inArray(expenses.status, ['accepted', 'disputed', 'settled']),
   );
-  await updateExpenses(
+  await updateRecords(
     write,
+    expenseType,
     isAnswered,
     { status: 'pending', disputeNote: null, settlementId: null },
     'voided',
