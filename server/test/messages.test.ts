@@ -8,6 +8,7 @@ import { getSearchCondition } from '../src/features/messages/search.js';
 import { messages } from '../src/features/messages/tables.js';
 import { runFamilyWrite } from '../src/sync/familyWrite.js';
 import { getInstantAfter, listPushes, runJobsAfter } from './support/jobs.js';
+import { replaceCoParent } from './support/replaceCoParent.js';
 import { MINUTE_MS, setUpServer } from './support/testServer.js';
 import { openSocket } from './support/testSocket.js';
 
@@ -119,6 +120,24 @@ describe('editing', () => {
     ).toBe('edit_window_closed');
   });
 
+  it('makes a message that was read unread again', async () => {
+    const { alex, sam, messageId } = await createThread();
+    await sam.api.call('POST', '/messages/read', { lastMessageId: messageId });
+    await alex.api.call('PATCH', `/messages/${messageId}`, { body: 'See you at 5' });
+    expect(await listMessages(sam)).toMatchObject([{ readBy: [] }]);
+  });
+
+  it('notifies a recipient who read the earlier version', async () => {
+    const { alex, sam, messageId } = await createThread();
+    await sam.api.call('POST', '/messages/read', { lastMessageId: messageId });
+    await alex.api.call('PATCH', `/messages/${messageId}`, { body: 'See you at 5' });
+    await runJobsAfter(server);
+    expect(listPushes(server, sam.id)).toContainEqual({
+      title: 'A message was edited',
+      body: 'Open Twinporch to read it.',
+    });
+  });
+
   it('rejects an edit by the recipient', async () => {
     const { sam, messageId } = await createThread();
     expect((await sam.api.request('PATCH', `/messages/${messageId}`, { body: 'Changed' })).status).toBe(403);
@@ -131,6 +150,14 @@ describe('message.read', () => {
     await alex.api.create('/messages', { body: 'One more' });
     await (await openSocket(sam.api)).sendCommand('message.read', { lastMessageId: messageId });
     expect((await listMessages(alex)).map(({ readBy }) => readBy)).toEqual([[], [sam.id]]);
+  });
+
+  it('leaves the messages to an earlier co-parent unread', async () => {
+    const family = await createThread();
+    const newcomer = await replaceCoParent(server, family);
+    const lastMessageId = await family.alex.api.create('/messages', { body: 'Welcome' });
+    await newcomer.api.call('POST', '/messages/read', { lastMessageId });
+    expect((await listMessages(family.alex)).map(({ readBy }) => readBy)).toEqual([[newcomer.id], []]);
   });
 
   it('does not reveal when a message was read', async () => {

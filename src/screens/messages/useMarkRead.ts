@@ -9,10 +9,10 @@ export function useMarkRead(messages: Message[]): void {
   const scope = useFamilyScope();
   const isOnScreen = useIsOnScreen();
   const isOnline = useSyncState((state) => state.isOnline);
-  const lastUnreadId = messages.find((message) => isUnreadBy(message, scope.identity.parentId as string))?.id;
+  const lastUnread = messages.find((message) => isUnreadBy(message, scope.identity.parentId as string));
 
   useEffect(() => {
     // After a failure the messages stay unread, and the next visit or reconnection tries again.
-    if (lastUnreadId && isOnScreen && isOnline) markMessagesRead(scope, lastUnreadId).catch(() => undefined);
-  }, [scope, lastUnreadId, isOnScreen, isOnline]);
+    if (lastUnread && isOnScreen && isOnline) markMessagesRead(scope, lastUnread.id).catch(() => undefined);
+  }, [scope, lastUnread, isOnScreen, isOnline]);
 }

@@ -2,7 +2,15 @@ import { addMinutes } from 'date-fns';
 import { and, eq, lte } from 'drizzle-orm';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import type { FamilyWrite } from '../../sync/familyWrite.js';
-import { deleteRecords, findRecords, getRecord, insertRecord, updateRecord } from '../../sync/records.js';
+import {
+  deleteRecords,
+  findRecords,
+  getRecord,
+  insertRecord,
+  updateRecord,
+  updateRecords,
+} from '../../sync/records.js';
+import { isReadableBy } from '../../sync/recordType.js';
 import { activity } from '../../sync/tables.js';
 import type { MemberWrite } from '../../sync/writeRoute.js';
 import { deleteActivity } from '../activity/deleteActivity.js';
@@ -16,6 +24,10 @@ import { isUnreadBy, messages, type Attachment } from './tables.js';
 const EDIT_WINDOW_MINUTES = 5;
 
 type AttachmentInput = Omit<Attachment, 'title'>;
+
+function notifyRecipient(write: MemberWrite, title: string): Promise<void> {
+  return notifyOtherParent(write, { topic: 'messages', title, body: 'Open Twinporch to read it.' });
+}
 
 async function resolveAttachment(write: MemberWrite, { type, refId }: AttachmentInput): Promise<Attachment> {
   const title =
@@ -46,11 +58,7 @@ export async function sendMessage(
     sentAt: write.now,
     readBy: [],
   });
-  await notifyOtherParent(write, {
-    topic: 'messages',
-    title: 'New message',
-    body: 'Open Twinporch to read it.',
-  });
+  await notifyRecipient(write, 'New message');
 }
 
 /** The window runs on `write.now`, never on the client's `updatedAt`. */
@@ -64,27 +72,23 @@ export async function editMessage(write: MemberWrite, id: string, body: string):
       'edit_window_closed',
       `id ${id} was sent more than ${EDIT_WINDOW_MINUTES} minutes ago`,
     );
-  if (body !== message.body)
-    await updateRecord(write, messageType, message, { body, editedAt: write.now }, 'edited');
+  if (body === message.body) return;
+
+  // A recipient who read "at 6" must not miss its correction to "at 5".
+  await updateRecord(write, messageType, message, { body, editedAt: write.now, readBy: [] }, 'edited');
+  if (message.readBy.length > 0) await notifyRecipient(write, 'A message was edited');
 }
 
 export async function markMessagesRead(write: MemberWrite, lastMessageId: string): Promise<void> {
   const { sentAt } = await getRecord(write, messageType, lastMessageId);
-  const unreadMessages = await findRecords(
-    write,
+  // An editedAt in the past keeps each updatedAt, so the author learns that a message was read but not when.
+  await updateRecords(
+    { ...write, editedAt: new Date(0).toISOString() },
     messageType,
-    and(isUnreadBy(write.reader.id), lte(messages.sentAt, sentAt)),
+    and(isReadableBy(messages, write.reader), isUnreadBy(write.reader.id), lte(messages.sentAt, sentAt)),
+    { readBy: [write.reader.id] },
+    'read',
   );
-  for (const message of unreadMessages) {
-    // updatedAt is kept, so the author learns that the message was read but not when.
-    await updateRecord(
-      { ...write, editedAt: message.updatedAt },
-      messageType,
-      message,
-      { readBy: [write.reader.id] },
-      'read',
-    );
-  }
 }
 
 /** Only the author edits a message, so the parent's activity rows are exactly its earlier versions. */
