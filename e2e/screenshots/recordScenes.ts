@@ -40,7 +40,6 @@ export const recordScenes: Scene[] = [
       await capture('offline');
       await phone.setServerDown(false);
       await phone.openTab('Expenses');
-      await capture('expenses');
       await phone.press('Share expenses');
       await capture('csv');
       await phone.page.goto(`${server.url}/verify`);

@@ -19,6 +19,11 @@ export interface RequestOptions<TId extends OperationId> {
 
 export interface ApiClient {
   call<TId extends OperationId>(operationId: TId, options?: RequestOptions<TId>): Promise<ResponseBody<TId>>;
+  /** The exact bytes of a file. Decoding it as text would drop a byte order mark. */
+  download<TId extends OperationId>(
+    operationId: TId,
+    options?: RequestOptions<TId>,
+  ): Promise<Uint8Array<ArrayBuffer>>;
   /** The address and headers of a GET, for a native module that downloads by itself. */
   getSource<TId extends OperationId>(
     operationId: TId,
@@ -39,6 +44,16 @@ function getPath(operationId: OperationId, params: Record<string, string | numbe
   );
 }
 
+/** An error body is JSON, also when the request expected text or bytes. */
+function parseErrorBody({ data, config }: AxiosResponse): unknown {
+  if (!config.responseType) return data;
+  try {
+    return JSON.parse(typeof data === 'string' ? data : new TextDecoder().decode(data));
+  } catch {
+    return undefined;
+  }
+}
+
 /** A client is bound to one session and one family, so a request in flight never switches account. */
 export function createApiClient({ baseUrl, token, familyId, onError }: ClientOptions): ApiClient {
   const headers = {
@@ -47,33 +62,45 @@ export function createApiClient({ baseUrl, token, familyId, onError }: ClientOpt
   };
   const http = createAxios({ baseURL: baseUrl, headers, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
 
+  async function sendRequest<TId extends OperationId>(
+    operationId: TId,
+    { params, query, body, idempotencyKey, transfer }: RequestOptions<TId>,
+  ): Promise<AxiosResponse> {
+    const response = await http
+      .request({
+        method: routes[operationId].method,
+        url: getPath(operationId, params),
+        params: query,
+        data: body,
+        headers: { 'Idempotency-Key': idempotencyKey },
+        ...transfer,
+      })
+      .catch((error: Error) => Promise.reject(createUnreachableError(`${operationId}: ${error.message}`)));
+    if (response.status < 300) return response;
+
+    const error = createResponseError(response.status, parseErrorBody(response));
+    onError?.(error);
+    throw error;
+  }
+
   return {
     getSource: (operationId, { params, query } = {}) => ({
       uri: http.getUri({ url: getPath(operationId, params), params: query }),
       headers,
     }),
 
-    async call(operationId, { params, query, body, idempotencyKey, transfer } = {}) {
-      const { status, data }: AxiosResponse = await http
-        .request({
-          method: routes[operationId].method,
-          url: getPath(operationId, params),
-          params: query,
-          data: body,
-          headers: { 'Idempotency-Key': idempotencyKey },
-          ...transfer,
-        })
-        .catch((error: Error) => Promise.reject(createUnreachableError(`${operationId}: ${error.message}`)));
-
-      if (status >= 300) {
-        const error = createResponseError(status, data);
-        onError?.(error);
-        throw error;
-      }
-      if (status !== 204 && !transfer?.responseType && typeof data !== 'object') {
+    async call(operationId, options = {}) {
+      const { status, data } = await sendRequest(operationId, options);
+      if (status !== 204 && !options.transfer?.responseType && typeof data !== 'object') {
         throw createUnreachableError(`${operationId}: the response is not JSON`);
       }
       return data;
+    },
+
+    async download(operationId, options = {}) {
+      const transfer = { ...options.transfer, responseType: 'arraybuffer' } as const;
+      const { data } = await sendRequest(operationId, { ...options, transfer });
+      return new Uint8Array(data);
     },
   };
 }

@@ -10,7 +10,7 @@ export interface FileService {
     source: { uri: string; headers: Record<string, string> },
     file: FileDescription,
   ): Promise<void>;
-  shareContent(content: string, file: FileDescription): Promise<void>;
+  shareContent(content: string | Uint8Array<ArrayBuffer>, file: FileDescription): Promise<void>;
   /** Lays `html` out on A4 pages. */
   sharePdf(html: string, name: string): Promise<void>;
   /** Opens the system's print dialog. Cancelling it is not an error. */

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { createUnreachableError } from '../../api/ApiError';
+import { ApiError, createUnreachableError } from '../../api/ApiError';
 import type { FileService } from './FileService';
 
 // A4 in points. Android takes its margins from the document's @page rule, which iOS ignores.
@@ -21,12 +21,19 @@ async function prepareFile(name: string): Promise<File> {
   return new File(getDirectory(), name);
 }
 
+/** expo-file-system discards the body of a refusal, and reports its status only in the message. */
+function toDownloadError({ message }: Error): ApiError {
+  return /status:? 429\b/.test(message)
+    ? new ApiError(429, 'rate_limited', message)
+    : createUnreachableError(message);
+}
+
 export function createExpoFileService(): FileService {
   return {
     clear,
     async shareDownload({ uri, headers }, { name, mimeType }) {
       const file = await File.downloadFileAsync(uri, await prepareFile(name), { headers }).catch(
-        (error: Error) => Promise.reject(createUnreachableError(error.message)),
+        (error: Error) => Promise.reject(toDownloadError(error)),
       );
       await shareAsync(file.uri, { mimeType });
     },

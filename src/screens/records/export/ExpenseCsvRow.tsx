@@ -4,15 +4,19 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { useAction } from '../../../hooks/useAction';
 import { useFamilyScope } from '../../../hooks/useFamily';
+import { useFormatter } from '../../../hooks/useFamilyTime';
+import { EXPORT_TIMEOUT_MS } from './useRecordExport';
 
 export function ExpenseCsvRow(): ReactElement {
   const { api, services } = useFamilyScope();
-  const share = useAction(() =>
-    services.files.shareDownload(api.getSource('downloadExpenseCsv'), {
-      name: 'twinporch-expenses.csv',
-      mimeType: 'text/csv',
-    }),
-  );
+  const decimalSeparator = useFormatter().locale.decimalSeparator === ',' ? ',' : '.';
+  const share = useAction(async () => {
+    const csv = await api.download('downloadExpenseCsv', {
+      query: { decimalSeparator },
+      transfer: { timeout: EXPORT_TIMEOUT_MS },
+    });
+    await services.files.shareContent(csv, { name: 'twinporch-expenses.csv', mimeType: 'text/csv' });
+  });
   return (
     <ListRow
       leading={

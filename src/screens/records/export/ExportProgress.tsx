@@ -1,24 +1,30 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { spacing, useColors } from '../../../theme';
 
+const TITLE = 'Creating your record';
+
+/** A spinner until the download reports a `fraction`, and then a bar. */
 export function ExportProgress({ fraction }: { fraction: number }): ReactElement {
+  const colors = useColors();
   return (
-    <Card aria-live="polite">
-      <ListRow
-        leading={<IconTile icon="document-text" tone="info" />}
-        title="Creating your record"
-        detail={fraction > 0 ? `Downloading, ${Math.round(fraction * 100)}%` : 'Putting everything in order…'}
-        trailing={<ActivityIndicator aria-hidden />}
-      />
-      <ProgressBar label="Creating your record" fraction={fraction} />
-      <AppText variant="detail" color="textSecondary">
-        Keep this screen open until it is ready.
+    <Card aria-live="polite" style={styles.card}>
+      {fraction > 0 ? (
+        <ProgressBar label={TITLE} fraction={fraction} />
+      ) : (
+        <ActivityIndicator aria-label={TITLE} size="large" color={colors.primary} />
+      )}
+      <AppText variant="section" isCentered>
+        {TITLE}
+      </AppText>
+      <AppText variant="subhead" color="textSecondary" isCentered>
+        A long period can take a minute. Keep this screen open until it is ready.
       </AppText>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: spacing.xxxl } });

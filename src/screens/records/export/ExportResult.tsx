@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card, RowGroup } from '../../../components/Card';
@@ -10,6 +10,7 @@ import { capitalize, joinNames } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
 import { useFamilyScope } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
+import { spacing } from '../../../theme';
 import type { ExportedRecord } from './useRecordExport';
 
 export function ExportResult({ record, onReset }: { record: ExportedRecord; onReset(): void }): ReactElement {
@@ -27,7 +28,7 @@ export function ExportResult({ record, onReset }: { record: ExportedRecord; onRe
 
   return (
     <>
-      <Card aria-live="polite">
+      <Card aria-live="polite" style={styles.card}>
         <ListRow
           leading={<IconTile icon="checkmark-circle" tone="success" />}
           title="Your record is ready"
@@ -55,7 +56,7 @@ export function ExportResult({ record, onReset }: { record: ExportedRecord; onRe
         <ListRow
           leading={<IconTile icon="shield-checkmark" tone="teal" />}
           title="Verification page"
-          detail="Shows whether a file is unaltered. It needs no account, and the cover explains how."
+          detail="Anyone can check there that the original is unaltered"
           onPress={() => void Linking.openURL(api.getSource('showVerificationPage').uri)}
         />
       </RowGroup>
@@ -63,3 +64,6 @@ export function ExportResult({ record, onReset }: { record: ExportedRecord; onRe
     </>
   );
 }
+
+// The first row brings its own padding.
+const styles = StyleSheet.create({ card: { paddingTop: spacing.xs } });

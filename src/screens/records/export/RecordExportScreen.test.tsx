@@ -1,11 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
+import { createTestServices } from '../../../../test/createTestServices';
+import { britishLocale } from '../../../../test/factories';
 import { press, renderApp } from '../../../../test/renderApp';
 
 const DOCUMENT = '<!doctype html>Zażółć 🙂\r\n';
 const FILE_NAME = 'twinporch-record-2026-01-09-to-2027-01-09';
 
-async function openExport(responders = {}) {
-  const app = await renderApp({ responders: { 'POST /exports': () => ({ data: DOCUMENT }), ...responders } });
+async function openExport(responders = {}, services?) {
+  const app = await renderApp({
+    services,
+    responders: { 'POST /exports': () => ({ data: DOCUMENT }), ...responders },
+  });
   await press('Settings');
   await press(/^Export records/);
   return app;
@@ -34,13 +39,23 @@ it('needs at least one section', async () => {
   expect(screen.getByRole('button', { name: 'Create record' })).toBeDisabled();
 });
 
-it('shows the progress of the download', async () => {
+async function startExport() {
   const { session } = await openExport();
   const call = jest
     .spyOn(session.store.getState().family.scope.api, 'call')
     .mockReturnValue(new Promise(() => undefined));
   await press('Create record');
-  act(() => call.mock.lastCall[1].transfer.onDownloadProgress({ progress: 0.4 }));
+  return call.mock.lastCall[1].transfer;
+}
+
+it('shows a spinner and no empty bar while the server renders', async () => {
+  await startExport();
+  expect(screen.getByLabelText('Creating your record')).not.toHaveAccessibilityValue({ now: 0 });
+});
+
+it('shows the progress of the download', async () => {
+  const { onDownloadProgress } = await startExport();
+  act(() => onDownloadProgress({ progress: 0.4 }));
   expect(screen.getByRole('progressbar', { name: 'Creating your record' })).toHaveAccessibilityValue({
     now: 40,
   });
@@ -69,11 +84,35 @@ it('asks for a shorter period when the file would be too large', async () => {
   expect(screen.getByText(/Choose a shorter period/)).toBeOnTheScreen();
 });
 
-it('shares the expenses as CSV', async () => {
-  const { services } = await openExport();
-  await press(/^Expenses as a spreadsheet/);
-  expect(services.files.shareDownload).toHaveBeenCalledWith(
-    expect.objectContaining({ uri: 'http://127.0.0.1/exports/expenses.csv' }),
-    { name: 'twinporch-expenses.csv', mimeType: 'text/csv' },
-  );
+describe('the CSV', () => {
+  const encodeText = (text: string) => Uint8Array.from(Buffer.from(text));
+
+  async function shareCsv(respond, services?) {
+    const app = await openExport({ 'GET /exports/expenses.csv': respond }, services);
+    await press(/^Expenses as a spreadsheet/);
+    return app;
+  }
+
+  it('is shared byte for byte', async () => {
+    const csv = encodeText('\uFEFFDate,Description\r\n');
+    const { services } = await shareCsv(() => ({ data: csv.buffer }));
+    expect(services.files.shareContent).toHaveBeenCalledWith(csv, {
+      name: 'twinporch-expenses.csv',
+      mimeType: 'text/csv',
+    });
+  });
+
+  it("is requested with the phone's decimal separator", async () => {
+    const respond = jest.fn(() => ({ data: new ArrayBuffer(0) }));
+    await shareCsv(respond, {
+      ...createTestServices(),
+      getLocale: () => ({ ...britishLocale, decimalSeparator: ',' }),
+    });
+    expect(respond).toHaveBeenCalledWith(expect.objectContaining({ query: { decimalSeparator: ',' } }));
+  });
+
+  it("shows the server's reason for a refusal", async () => {
+    await shareCsv(() => ({ status: 429, data: encodeText('{"code":"rate_limited"}').buffer }));
+    expect(screen.getByText(/^Too many tries/)).toBeOnTheScreen();
+  });
 });

@@ -3,7 +3,7 @@ import type { RequestBody } from '../../../api/types';
 import { useAction, type Action } from '../../../hooks/useAction';
 import { useFamilyScope } from '../../../hooks/useFamily';
 
-const EXPORT_TIMEOUT_MS = 120_000;
+export const EXPORT_TIMEOUT_MS = 120_000;
 
 export type ExportRequest = NonNullable<RequestBody<'createExport'>>;
 
@@ -15,7 +15,7 @@ export interface ExportedRecord {
 
 interface RecordExport extends Action<[ExportRequest]> {
   record: ExportedRecord | undefined;
-  /** 0 while the server renders, then the downloaded part of the file. */
+  /** The downloaded part of the file. It is 0 while the server renders, and throughout on Android, which reports none for text. */
   fraction: number;
   reset(): void;
 }
@@ -31,8 +31,7 @@ export function useRecordExport(): RecordExport {
       body: request,
       transfer: {
         timeout: EXPORT_TIMEOUT_MS,
-        // axios returns a body that is not JSON as text, and this way it still parses an error body.
-        responseType: 'json',
+        responseType: 'text',
         onDownloadProgress: ({ progress = 0 }) => setFraction(progress),
       },
     });
