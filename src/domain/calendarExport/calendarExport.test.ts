@@ -86,6 +86,12 @@ describe('the .ics file', () => {
     ]);
   });
 
+  it('runs a stay from handover to handover when the range lies inside it', () => {
+    expect(
+      listTimes(createIcs({ schedule: alternateWeeks }, { from: '2027-01-13', to: '2027-01-14' })),
+    ).toEqual(['2027-01-11T18:00:00Z 2027-01-18T18:00:00Z']);
+  });
+
   it('gives each entry its own UID', () => {
     const schedule = {
       ...alternateWeeks,

@@ -5,6 +5,9 @@ import { getHandoverDetails } from '../custody/handovers';
 import type { Schedule } from '../custody/types';
 import type { WallTime } from '../familyTime';
 
+/** How far a stay is followed past each end of a range. A longer one, as in sole custody, is cut there. */
+const MARGIN_DAY_COUNT = 62;
+
 interface Stay {
   parentId: string;
   start: WallTime;
@@ -16,22 +19,29 @@ interface Stay {
 export type CustodyBlock = Stay & { childIds: string[] };
 
 function listStays(schedule: Schedule, childId: string, range: DateRange): Stay[] {
-  const dates = listDates(range);
+  const searchRange = {
+    from: addDays(range.from, -MARGIN_DAY_COUNT),
+    to: addDays(range.to, MARGIN_DAY_COUNT),
+  };
+  const dates = listDates(searchRange);
   const owners = dates.map((date) => getCustodyOwner(schedule, childId, date));
   const changes = dates
     .map((date, index) => ({ date, parentId: owners[index] }))
     .filter(({ parentId }, index) => parentId !== owners[index - 1]);
 
   return changes.flatMap(({ date, parentId }, index) => {
-    if (!parentId) return [];
-    const endDate: CalendarDate = changes[index + 1]?.date ?? addDays(range.to, 1);
+    const endDate: CalendarDate = changes[index + 1]?.date ?? addDays(searchRange.to, 1);
+    if (!parentId || date > range.to || endDate <= range.from) return [];
     const { time, location } = getHandoverDetails(schedule, childId, date);
     const end = { date: endDate, time: getHandoverDetails(schedule, childId, endDate).time };
     return [{ parentId, start: { date, time }, end, location }];
   });
 }
 
-/** The nights of `range`, earliest first. Children with the same stay share a block, and `range` cuts a longer stay short. */
+/**
+ * The stays that have a night in `range`, earliest first. Each is whole, because a block that ended with the range would
+ * read as a handover. Children with the same stay share a block.
+ */
 export function listCustodyBlocks(schedule: Schedule, childIds: string[], range: DateRange): CustodyBlock[] {
   const stays = childIds.flatMap((childId) =>
     listStays(schedule, childId, range).map((stay) => ({ childId, stay })),

@@ -50,7 +50,7 @@ function renderDay(day: FridgeDay | null, homes: ParentView[]): string {
 export function renderFridgePage({ child, title, weekdayNames, days, homes }: FridgeMonth): string {
   const legend = homes.map(
     (parent) =>
-      `<div>${renderHouse(parent, homes)}<span><bdi>${escapeHtml(parent.nameForChildren)}</bdi>'s house</span></div>`,
+      `<div>${renderHouse(parent, homes)}<span><bdi>${escapeHtml(parent.nameForChildren)}</bdi>’s house</span></div>`,
   );
   return `<!doctype html><html lang="en-GB"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${title}</title><style>${STYLES}</style></head><body><main>
 <header><span>${escapeHtml(child.avatar)}</span><div><h1>${title}</h1><p>Where <bdi>${escapeHtml(child.name)}</bdi> sleeps each night</p></div></header>
