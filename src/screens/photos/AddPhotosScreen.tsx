@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { fieldLimits } from '../../api/generated/fieldLimits';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { FormSheet } from '../../components/form/FormSheet';
 import { FormTextField } from '../../components/form/FormTextField';
 import { SubmitButton } from '../../components/form/SubmitButton';
@@ -46,6 +47,9 @@ export function AddPhotosScreen(): ReactElement {
 
   return (
     <FormSheet title="Add photos" subtitle={`Up to ${MAX_PHOTO_COUNT} at once.`} control={form.control}>
+      {fields.length === 0 && (
+        <EmptyState icon="camera-outline" text="Take a photo, or choose some from your library." />
+      )}
       <PhotoPicker maxCount={MAX_PHOTO_COUNT - fields.length} onPick={addDrafts} />
       {fields.map(({ id, uri }, index) => (
         <Card key={id} style={styles.draft}>

@@ -15,6 +15,8 @@ import { Thumbnail } from './Thumbnail';
 import { useAlbumPhotos, usePhotoSource } from './usePhotos';
 
 const PAGE_SIZE = 400;
+/** The cache holds a smaller album almost always in full, so a failed look for older photos is not worth showing. */
+const MIN_PAGED_PHOTO_COUNT = 100;
 
 const PhotoCell = memo(function PhotoCell({ photo, onOpen }: { photo: Photo; onOpen(id: string): void }) {
   const formatter = useFormatter();
@@ -88,7 +90,9 @@ export function AlbumGrid({
         contentContainerStyle={[useContentStyle(), styles.content]}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        ListFooterComponent={rows.length > 0 ? <OlderRecordsFooter older={older} noun="photos" /> : null}
+        ListFooterComponent={
+          photos.length >= MIN_PAGED_PHOTO_COUNT ? <OlderRecordsFooter older={older} noun="photos" /> : null
+        }
       />
       <PhotoViewer
         photos={photos}

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconButton } from '../../components/IconButton';
 import type { Photo } from '../../domain/photos/album';
 import { useFamilyScope } from '../../hooks/useFamily';
 import { deletePhoto } from '../../store/photos/photoMutations';
+import { ViewerButton } from './viewer/ViewerButton';
 
 const SHEET_DISMISSAL_MS = 100;
 
@@ -22,7 +22,7 @@ export function DeletePhotoButton({ photo }: { photo: Photo }): ReactElement | n
 
   return (
     <>
-      <IconButton icon="trash-outline" label="Delete photo" onPress={() => setIsConfirming(true)} />
+      <ViewerButton icon="trash-outline" label="Delete photo" onPress={() => setIsConfirming(true)} />
       <ConfirmSheet
         isVisible={isConfirming}
         title="Delete this photo?"

@@ -9,9 +9,10 @@ import type { PhotoSource } from '../../services/photos/PhotoService';
 import { preparePhotos, type PhotoRefusal, type PreparedPhoto } from '../../store/photos/preparePhotos';
 
 const denialTexts: Record<PhotoSource, string> = {
-  camera: 'Twinporch needs your camera to take a photo. Allow camera access in Settings, then try again.',
+  camera:
+    'Twinporch needs your camera to take a photo. Allow camera access in your phone’s settings, then try again.',
   library:
-    'Twinporch needs access to your photos so you can choose one. Allow it in Settings, then try again.',
+    'Twinporch needs access to your photos so you can choose one. Allow it in your phone’s settings, then try again.',
 };
 
 interface PhotoPickerProps {
@@ -59,7 +60,7 @@ export function PhotoPicker({ maxCount, onPick }: PhotoPickerProps): ReactElemen
       <Notice text={pick.errorText} />
       <Notice tone="warning" text={attempt?.isDenied ? denialTexts[attempt.source] : undefined}>
         <Button
-          title="Open Settings"
+          title="Open phone settings"
           variant="card"
           isCompact
           onPress={() => void services.openSystemSettings()}

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { toWallTime } from '../../domain/familyTime';
 import type { Photo } from '../../domain/photos/album';
@@ -10,6 +9,7 @@ import { useFormatter } from '../../hooks/useFamilyTime';
 import { spacing } from '../../theme';
 import { usePhotoSource } from './usePhotos';
 import { FullImage } from './viewer/FullImage';
+import { ViewerButton } from './viewer/ViewerButton';
 import { ViewerFrame } from './viewer/ViewerFrame';
 import { ZoomPager } from './viewer/ZoomPager';
 
@@ -71,7 +71,7 @@ export function PhotoViewer({
         renderPage={({ id }) => <AlbumImage id={id} />}
       />
       <Row style={styles.footer}>
-        <IconButton
+        <ViewerButton
           icon="chevron-back"
           label="Previous photo"
           isDisabled={index === 0}
@@ -82,7 +82,7 @@ export function PhotoViewer({
             {photo.caption}
           </AppText>
         </ScrollView>
-        <IconButton
+        <ViewerButton
           icon="chevron-forward"
           label="Next photo"
           isDisabled={index === photos.length - 1}

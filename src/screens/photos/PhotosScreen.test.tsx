@@ -40,6 +40,11 @@ describe('Photos', () => {
     expect(screen.getByText('December 2026')).toBeOnTheScreen();
   });
 
+  it('says nothing of older photos below a small album while offline', async () => {
+    await openAlbum([beach]);
+    expect(screen.queryByText(/older photos/)).toBeNull();
+  });
+
   it('steps to the next photo in the viewer', async () => {
     await openAlbum([beach, snow]);
     await press(/^Photo, Beach/);
@@ -66,13 +71,13 @@ describe('Photos', () => {
 
 describe('Add photos', () => {
   it.each([
-    ['Camera', /Allow camera access in Settings/],
+    ['Camera', /Allow camera access in your phone’s settings/],
     ['Library', /needs access to your photos/],
   ])('explains denied access to %s and links to the settings', async (source, explanation) => {
     const { services } = await pickFromLibrary('denied');
     await press(source);
     expect(screen.getByText(explanation)).toBeOnTheScreen();
-    await press('Open Settings');
+    await press('Open phone settings');
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
 

@@ -28,7 +28,7 @@ export function UploadRow({ upload }: { upload: Upload }): ReactElement {
     <Row isFlexible style={styles.row}>
       <Thumbnail source={source} size={THUMBNAIL_SIZE} />
       <Column gap="xs" isFlexible>
-        <AppText variant="rowTitle" numberOfLines={1}>
+        <AppText variant="rowTitle" numberOfLines={2}>
           {title}
         </AppText>
         {details}

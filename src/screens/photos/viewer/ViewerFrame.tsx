@@ -1,11 +1,12 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { createThemedStyles, spacing } from '../../../theme';
+import { ViewerButton } from './ViewerButton';
 
 interface ViewerFrameProps {
   title: string;
@@ -21,18 +22,13 @@ export function ViewerFrame({ title, subtitle, actions, onClose, children }: Vie
   const insets = useSafeAreaInsets();
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label="Photo viewer" onRequestClose={onClose}>
+      <StatusBar style="light" />
       <GestureHandlerRootView>
         <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <Row style={styles.bar}>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <ViewerButton icon="close" label="Close" onPress={onClose} />
             <Column gap="none" isFlexible>
-              <AppText
-                role="heading"
-                variant="rowTitle"
-                color="onDark"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.5}
-              >
+              <AppText role="heading" variant="rowTitle" color="onDark" numberOfLines={2}>
                 {title}
               </AppText>
               {subtitle ? (
