@@ -94,3 +94,16 @@ test('attaches an expense card that the other parent can open', async ({ family,
 
   await expect(samPhone.getButton(/^Accept/)).toBeVisible();
 });
+
+test('scrolls to a search result late in a long day', async ({ family, openPhone }) => {
+  for (let index = 0; index < 40; index++)
+    await family.sam.api.create('/messages', { body: index === 30 ? 'The recorder' : `Note ${index}` });
+  const phone = await openPhone(family.alex);
+  await phone.openTab('Messages');
+  await phone.press('Search messages');
+  await phone.fill('Words to find', 'recorder');
+
+  await phone.press(/: The recorder$/);
+
+  await expect(phone.getButton('Sam: The recorder')).toBeInViewport();
+});

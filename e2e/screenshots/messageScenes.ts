@@ -26,6 +26,9 @@ export const messageScenes: Scene[] = [
       await composer.fill('See you at 6.');
       await phone.press('Send');
       await capture('not-sent');
+      await phone.press('Options for the unsent message');
+      await capture('not-sent-options');
+      await phone.press('Close');
       await phone.press('Attach an event or expense');
       await capture('picker');
       await phone.press(/^Dentist/);

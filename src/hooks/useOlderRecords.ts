@@ -18,13 +18,15 @@ interface Progress {
 
 /**
  * Pages through a list route and adds its records to the store. `listKey` identifies the list that `fetchPage` reads,
- * and is null for a list that the cache holds completely.
+ * and is null for a list that the cache holds completely. The first page loads at once, or with `isLazy` at the first
+ * `loadMore`. `cursor` is where the loaded pages end, and is undefined before the first and after the last.
  */
 export function useOlderRecords<TType extends RecordTypeName>(
   type: TType,
   listKey: string | null,
   fetchPage: FetchPage<TType>,
-): OlderRecords {
+  { isLazy = false } = {},
+): OlderRecords & Progress {
   const { engine } = useFamilyScope();
   const isOnline = useSyncState((state) => state.isOnline);
   // A new epoch replaces the store's records, so paging starts again.
@@ -54,8 +56,8 @@ export function useOlderRecords<TType extends RecordTypeName>(
     loadingKeys.current.delete(key);
   }
 
-  const loadFirstPage = useEffectEvent(() => progress.cursor === undefined && void loadMore());
+  const loadFirstPage = useEffectEvent(() => !isLazy && progress.cursor === undefined && void loadMore());
   useEffect(() => void loadFirstPage(), [key, isOnline]);
 
-  return { status: progress.status, loadMore: () => void loadMore() };
+  return { ...progress, loadMore: () => void loadMore() };
 }

@@ -28,7 +28,3 @@ export function isUnreadBy({ authorId, readBy }: Message, parentId: string): boo
 export function isInEditWindow({ sentAt }: Message, nowMs: number): boolean {
   return nowMs - Date.parse(sentAt) <= EDIT_WINDOW_MS;
 }
-
-export function searchMessages(messages: Message[], text: string): Message[] {
-  return sortLatestFirst(messages.filter(({ body }) => body.toLowerCase().includes(text.toLowerCase())));
-}

@@ -5,7 +5,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { PillGroup } from '../../components/Pills';
 import { Touchable } from '../../components/Touchable';
-import { sortBy } from '../../domain/collections';
+import { groupBy, sortBy } from '../../domain/collections';
+import { getEventRange } from '../../domain/events/eventTimes';
+import { sortExpenses } from '../../domain/expenses/balances';
 import type { Attachment } from '../../domain/messages/thread';
 import { useRecords } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
@@ -24,10 +26,10 @@ interface ChoicesProps {
 
 /** Coming events first, soonest at the top, and then past ones. */
 function EventChoices({ onPick }: ChoicesProps): ReactElement {
-  const { today } = useFormatter();
+  const { today, zone } = useFormatter();
   const events = sortBy(useRecords('events'), ({ start }) => start);
-  const pastEvents = events.filter(({ start, end }) => (end ?? start) < today);
-  const comingEvents = events.filter(({ start, end }) => (end ?? start) >= today);
+  const eventsByIsPast = groupBy(events, (event) => getEventRange(event, zone).to < today);
+  const [comingEvents, pastEvents] = [eventsByIsPast.get(false) ?? [], eventsByIsPast.get(true) ?? []];
   return (
     <FlatList
       data={[...comingEvents, ...pastEvents.reverse()]}
@@ -45,7 +47,7 @@ function EventChoices({ onPick }: ChoicesProps): ReactElement {
 function ExpenseChoices({ onPick }: ChoicesProps): ReactElement {
   return (
     <FlatList
-      data={sortBy(useRecords('expenses'), ({ date, createdAt }) => date + createdAt, 'desc')}
+      data={sortExpenses(useRecords('expenses'))}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <Touchable

@@ -21,6 +21,7 @@ export function Composer({ onSent }: { onSent(): void }): ReactElement {
   const { coParent } = usePeople();
   const { body, attachment } = useStore(messageOutbox.store, (state) => state.draft);
   const [isPicking, setIsPicking] = useState(false);
+  const label = `Message ${coParent.displayName}`;
   const isEmpty = body.trim() === '';
   const validationText = isEmpty ? undefined : validateText(body, fieldLimits.sendMessage.body);
   const send = useAction(async () => {
@@ -52,7 +53,8 @@ export function Composer({ onSent }: { onSent(): void }): ReactElement {
       <Row gap="sm" style={styles.inputRow}>
         <IconButton icon="attach" label="Attach an event or expense" variant="tinted" onPress={openPicker} />
         <ComposerInput
-          label={`Message ${coParent.displayName}`}
+          label={label}
+          placeholder={attachment ? 'Add a few words' : label}
           value={body}
           onChange={(text) => messageOutbox.updateDraft({ body: text })}
         />

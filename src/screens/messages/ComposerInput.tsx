@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { createThemedStyles, radii, spacing, touchTarget, typography, useColors } from '../../theme';
+import { createThemedStyles, radii, spacing, touchTarget, typography } from '../../theme';
 
 const MAX_LINE_COUNT = 5;
 /** Gives an empty last line its height. */
@@ -9,25 +9,30 @@ const NO_BREAK_SPACE = '\u00A0';
 
 interface ComposerInputProps {
   label: string;
+  placeholder: string;
   value: string;
   onChange(text: string): void;
 }
 
-/** It grows with its text: a hidden copy sets the height, and the input fills it. */
-export function ComposerInput({ label, value, onChange }: ComposerInputProps): ReactElement {
+/**
+ * It grows with its text: a hidden copy sets the height, and the input fills it. That copy also draws the placeholder,
+ * because a multiline input would wrap a long one.
+ */
+export function ComposerInput({ label, placeholder, value, onChange }: ComposerInputProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <View style={styles.box}>
-      <AppText
-        aria-hidden
-        numberOfLines={MAX_LINE_COUNT}
-        style={[styles.text, styles.sizer]}
-      >{`${value}${NO_BREAK_SPACE}`}</AppText>
+      {value === '' ? (
+        <AppText aria-hidden color="textSecondary" numberOfLines={1} style={styles.text}>
+          {placeholder}
+        </AppText>
+      ) : (
+        <AppText aria-hidden numberOfLines={MAX_LINE_COUNT} style={[styles.text, styles.sizer]}>
+          {value + NO_BREAK_SPACE}
+        </AppText>
+      )}
       <TextInput
         aria-label={label}
-        placeholder="Message"
-        placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={2}
         multiline
         value={value}

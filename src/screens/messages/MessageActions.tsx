@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -9,6 +8,7 @@ import { getErrorText } from '../../domain/wording/errorText';
 import { useFamilyScope, usePeople } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
+import { CopyTextButton } from './CopyTextButton';
 
 export function MessageActions({ message, onClose }: { message: Message; onClose(): void }): ReactElement {
   const navigation = useParentNavigation();
@@ -33,12 +33,7 @@ export function MessageActions({ message, onClose }: { message: Message; onClose
         {message.body}
       </AppText>
       {canEdit && <Button title="Edit" icon="create-outline" onPress={() => openRoute('EditMessage')} />}
-      <Button
-        title="Copy text"
-        icon="copy-outline"
-        variant="secondary"
-        onPress={() => void setStringAsync(message.body).then(onClose)}
-      />
+      <CopyTextButton text={message.body} onCopied={onClose} />
       {message.editedAt && (
         <Button
           title="Earlier versions"

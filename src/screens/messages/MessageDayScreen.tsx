@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { OlderRecordsFooter } from '../../components/OlderRecordsFooter';
-import { Screen } from '../../components/Screen';
+import { ScreenFrame, useContentStyle } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { addDays } from '../../domain/calendarDate';
 import { toWallTime } from '../../domain/familyTime';
@@ -15,6 +15,8 @@ import { MessageActions } from './MessageActions';
 import { SentMessage } from './SentMessage';
 
 const PAGE_SIZE = 500;
+/** Leaves the end of the previous message in view. */
+const MATCH_TOP_OFFSET = 96;
 
 /** A search result among the other messages of its day. */
 export function MessageDayScreen({ navigation, route }: ScreenProps<'MessageDay'>): ReactElement {
@@ -22,6 +24,7 @@ export function MessageDayScreen({ navigation, route }: ScreenProps<'MessageDay'
   const { api } = useFamilyScope();
   const formatter = useFormatter();
   const [selected, setSelected] = useState<Message | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const getDate = (instant: string): string => toWallTime(instant, formatter.zone).date;
   const date = getDate(route.params.sentAt);
   // The margins cover any time zone.
@@ -33,28 +36,41 @@ export function MessageDayScreen({ navigation, route }: ScreenProps<'MessageDay'
     useRecords('messages').filter(({ sentAt }) => getDate(sentAt) === date),
   ).reverse();
 
-  return (
-    <Screen
-      header={
-        <ScreenHeader overline="Messages" title={formatter.formatDate(date)} onBack={navigation.goBack} />
-      }
-    >
-      <OlderRecordsFooter older={history} noun="messages" />
-      <View>
-        {messages.map((message) => (
-          <View key={message.id} style={message.id === route.params.messageId && styles.match}>
-            <SentMessage message={message} previousSentAt={message.sentAt} onSelect={setSelected} />
-          </View>
-        ))}
+  function scrollToMatch({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ y: Math.max(layout.y - MATCH_TOP_OFFSET, 0), animated: false });
+  }
+
+  // The index is part of the key, so the match is laid out again when earlier messages arrive.
+  function renderMessage(message: Message, index: number): ReactElement {
+    const isMatch = message.id === route.params.messageId;
+    return (
+      <View
+        key={`${index}:${message.id}`}
+        onLayout={isMatch ? scrollToMatch : undefined}
+        style={isMatch && styles.match}
+      >
+        <SentMessage message={message} previousSentAt={message.sentAt} onSelect={setSelected} />
       </View>
+    );
+  }
+
+  return (
+    <ScreenFrame>
+      <ScreenHeader overline="Messages" title={formatter.formatDate(date)} onBack={navigation.goBack} />
+      <ScrollView ref={scrollRef} contentContainerStyle={[useContentStyle(), styles.content]}>
+        {messages.map(renderMessage)}
+        <OlderRecordsFooter older={history} noun="messages" />
+      </ScrollView>
       {selected && <MessageActions message={selected} onClose={() => setSelected(null)} />}
-    </Screen>
+    </ScreenFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  content: { gap: 0 },
   match: {
     marginHorizontal: -spacing.sm,
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.xs,
     borderRadius: radii.card,

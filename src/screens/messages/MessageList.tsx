@@ -2,12 +2,12 @@ import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
+import { OlderRecordsFooter } from '../../components/OlderRecordsFooter';
 import { RECENT_MESSAGE_COUNT, type Message } from '../../domain/messages/thread';
 import { useFamilySession } from '../../hooks/useFamily';
 import type { OutgoingMessage } from '../../store/messages/MessageOutbox';
 import { spacing } from '../../theme';
 import { MessageActions } from './MessageActions';
-import { OlderPageStatus } from './OlderPageStatus';
 import { SentMessage } from './SentMessage';
 import { UnsentMessage } from './UnsentMessage';
 import { useMarkRead } from './useMarkRead';
@@ -16,7 +16,7 @@ import { useThread } from './useThread';
 export type ThreadItem = Message | OutgoingMessage;
 
 export function MessageList({ ref }: { ref?: Ref<FlatList<ThreadItem>> }): ReactElement {
-  const { messages, loadOlder } = useThread();
+  const { messages, older } = useThread();
   const outgoing = useStore(useFamilySession().modules.messageOutbox.store, (state) => state.outgoing);
   const [selected, setSelected] = useState<Message | null>(null);
   const items = useMemo((): ThreadItem[] => [...[...outgoing].reverse(), ...messages], [outgoing, messages]);
@@ -53,11 +53,14 @@ export function MessageList({ ref }: { ref?: Ref<FlatList<ThreadItem>> }): React
         initialNumToRender={14}
         windowSize={7}
         contentContainerStyle={styles.content}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onEndReached={() => void (loadOlder.errorText || loadOlder.run())}
+        onEndReached={() => older.status === 'idle' && older.loadMore()}
         // A short thread is almost always complete, so a failed look for older messages is not worth showing.
         ListFooterComponent={
-          messages.length >= RECENT_MESSAGE_COUNT ? <OlderPageStatus loadPage={loadOlder} /> : null
+          messages.length >= RECENT_MESSAGE_COUNT ? (
+            <OlderRecordsFooter older={older} noun="messages" />
+          ) : null
         }
       />
       {selected && <MessageActions message={selected} onClose={() => setSelected(null)} />}

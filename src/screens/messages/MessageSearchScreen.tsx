@@ -1,60 +1,25 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { TextField } from '../../components/form/TextField';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { ParentAvatar } from '../../components/ParentAvatar';
+import { OlderRecordsFooter } from '../../components/OlderRecordsFooter';
 import { ScreenFrame, useContentStyle } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
-import { Touchable } from '../../components/Touchable';
-import type { Message } from '../../domain/messages/thread';
-import { usePeople } from '../../hooks/useFamily';
-import { useFormatter } from '../../hooks/useFamilyTime';
 import type { ScreenProps } from '../../navigation/types';
-import { useParentNavigation } from '../../navigation/useParentNavigation';
 import { spacing } from '../../theme';
-import { OlderPageStatus } from './OlderPageStatus';
+import { SearchResult } from './SearchResult';
 import { useMessageSearch } from './useMessageSearch';
 
 const MAX_SEARCH_LENGTH = 200;
 
-function SearchResult({ message }: { message: Message }): ReactElement {
-  const navigation = useParentNavigation();
-  const author = usePeople().getParent(message.authorId);
-  const sentText = useFormatter().formatInstant(message.sentAt);
-  const heading = [author.label, sentText, message.editedAt && 'edited'].filter(Boolean).join(' · ');
-  return (
-    <Touchable
-      label={`${heading}: ${message.body}`}
-      onPress={() => navigation.navigate('MessageDay', { messageId: message.id, sentAt: message.sentAt })}
-    >
-      <Card>
-        <Row gap="sm">
-          <ParentAvatar parent={author} size="small" />
-          <Row isFlexible>
-            <AppText variant="detailStrong" color="textSecondary">
-              {heading}
-            </AppText>
-          </Row>
-          {message.attachment && <Icon name="attach" size={18} />}
-          <Icon name="chevron-forward" size={18} />
-        </Row>
-        <AppText>{message.body}</AppText>
-      </Card>
-    </Touchable>
-  );
-}
-
 export function MessageSearchScreen({ navigation }: ScreenProps<'MessageSearch'>): ReactElement {
   const [text, setText] = useState('');
-  const { results, status, retry, loadMore } = useMessageSearch(text.trim());
-  const emptyText = text.trim()
+  const search = text.trim();
+  const { results, status, retry, older } = useMessageSearch(search);
+  const emptyText = search
     ? 'No messages match. Try another word.'
     : 'Search everything that you have written to each other.';
 
@@ -81,15 +46,15 @@ export function MessageSearchScreen({ navigation }: ScreenProps<'MessageSearch'>
       <FlatList
         data={results}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <SearchResult message={item} />}
+        renderItem={({ item }) => <SearchResult message={item} search={search} />}
         contentContainerStyle={useContentStyle()}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onEndReached={() => void loadMore.run()}
+        onEndReached={() => older.status === 'idle' && older.loadMore()}
         ListEmptyComponent={
           status === 'searching' ? <SkeletonRows /> : <EmptyState icon="search-outline" text={emptyText} />
         }
-        ListFooterComponent={<OlderPageStatus loadPage={loadMore} />}
+        ListFooterComponent={<OlderRecordsFooter older={older} noun="matches" />}
       />
     </ScreenFrame>
   );

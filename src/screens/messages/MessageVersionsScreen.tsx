@@ -10,6 +10,7 @@ import { useFamilyScope } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
 import { useRequest } from '../../hooks/useRequest';
 import type { ScreenProps } from '../../navigation/types';
+import { fetchRecordHistory } from '../records/activity/fetchRecordHistory';
 
 export function MessageVersionsScreen({ navigation, route }: ScreenProps<'MessageVersions'>): ReactElement {
   const { api } = useFamilyScope();
@@ -17,19 +18,8 @@ export function MessageVersionsScreen({ navigation, route }: ScreenProps<'Messag
   const { messageId } = route.params;
 
   const loadVersions = useCallback(async () => {
-    const versions: Message[] = [];
-    let cursor: number | undefined;
-    do {
-      const page = await api.call('listActivity', {
-        query: { recordId: messageId, recordTypes: 'messages', cursor },
-      });
-      for (const { previous, current } of page.records) {
-        if (versions.length === 0) versions.push(current as Message);
-        versions.push(previous as Message);
-      }
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
-    return versions;
+    const edits = await fetchRecordHistory(api, 'messages', messageId);
+    return [edits[0]?.current, ...edits.map(({ previous }) => previous)].filter(Boolean) as Message[];
   }, [api, messageId]);
   const { data: versions, errorText, reload } = useRequest(loadVersions);
 

@@ -12,7 +12,7 @@ export function UnreadTile(): ReactElement {
       tone="info"
       title={`${unreadText ?? 'No'} unread`}
       detail="Messages"
-      onPress={() => navigation.navigate('MessagesTab')}
+      onPress={() => navigation.navigate('MessagesTab', { screen: 'Messages', pop: true })}
     />
   );
 }

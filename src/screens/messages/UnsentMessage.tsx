@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -13,6 +12,7 @@ import { useFamilySession } from '../../hooks/useFamily';
 import type { OutgoingMessage } from '../../store/messages/MessageOutbox';
 import { spacing, touchTarget } from '../../theme';
 import { Bubble } from './Bubble';
+import { CopyTextButton } from './CopyTextButton';
 
 const RETRY_TEXT = 'Not sent — tap to retry';
 
@@ -56,12 +56,7 @@ export function UnsentMessage({ message }: { message: OutgoingMessage }): ReactE
         <AppText color="textSecondary" numberOfLines={4}>
           {body}
         </AppText>
-        <Button
-          title="Copy text"
-          icon="copy-outline"
-          variant="secondary"
-          onPress={() => void setStringAsync(body).then(() => setIsSheetOpen(false))}
-        />
+        <CopyTextButton text={body} onCopied={() => setIsSheetOpen(false)} />
         {hasFailed && (
           <Button
             title="Discard without sending"

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { buildEvent, buildMessage } from '../../../test/eventFactories';
 import { buildFamilyRecords, NOW } from '../../../test/factories';
 import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
+import { buildSyncPage } from '../../../test/stubServer';
 
 const getMinutesAgo = (minuteCount) => new Date(Date.parse(NOW) - minuteCount * 60_000).toISOString();
 
@@ -12,14 +13,31 @@ async function openThread(messages = [], { records = {}, responders = {} } = {})
   return app;
 }
 
+async function scrollToOldest() {
+  fireEvent(screen.getByTestId('thread'), 'endReached');
+  await advanceTime();
+}
+
 describe('unread messages', () => {
-  it('are counted on the tab and on Home, and stay unread there', async () => {
-    const { findRequest } = await renderApp({
-      records: { messages: [buildMessage(), buildMessage(), buildMessage({ authorId: 'A' })] },
-    });
+  const records = { messages: [buildMessage(), buildMessage(), buildMessage({ authorId: 'A' })] };
+
+  it('are counted on the tab and on Home', async () => {
+    await renderApp({ records });
     expect(screen.getByRole('tab', { name: 'Messages, 2 unread' })).toBeOnTheScreen();
     expect(screen.getByText('2 unread')).toBeOnTheScreen();
+  });
+
+  it('stay unread while Home is on screen', async () => {
+    const { findRequest } = await renderApp({ records });
     expect(findRequest('POST /messages/read')).toBeUndefined();
+  });
+
+  it('open from Home even if the tab was left on the search', async () => {
+    await openThread();
+    await press('Search messages');
+    await press(/^Home/, 'tab');
+    await press(/unread, Messages$/);
+    expect(screen.queryByLabelText('Words to find')).toBeNull();
   });
 
   it('are marked read when the thread is on screen', async () => {
@@ -52,8 +70,24 @@ describe('thread', () => {
       nextCursor: null,
     };
     await openThread([buildMessage()], { responders: { 'GET /messages': () => ({ data: page }) } });
-    fireEvent(screen.getByTestId('thread'), 'endReached');
-    await advanceTime();
+    await scrollToOldest();
+    expect(screen.getByText('Long ago')).toBeOnTheScreen();
+  });
+
+  it('loads older pages again after a restore from backup', async () => {
+    const page = {
+      records: [buildMessage({ body: 'Long ago', sentAt: getMinutesAgo(9000) })],
+      nextCursor: null,
+    };
+    const messages = [buildMessage()];
+    const { responders, session } = await openThread(messages, {
+      responders: { 'GET /messages': () => ({ data: page }) },
+    });
+    await scrollToOldest();
+    const snapshot = buildSyncPage({ syncEpoch: 'restored', records: { ...buildFamilyRecords(), messages } });
+    responders['GET /sync'] = () => ({ data: snapshot });
+    await act(() => session.store.getState().family.scope.engine.pull());
+    await scrollToOldest();
     expect(screen.getByText('Long ago')).toBeOnTheScreen();
   });
 
@@ -116,6 +150,17 @@ describe('composer', () => {
     expect(findRequest('POST /messages').body.attachment).toMatchObject({ type: 'event', refId: event.id });
   });
 
+  it("lists an event of the family's today as coming, although it is yesterday in UTC", async () => {
+    const [family] = buildFamilyRecords().families;
+    const events = [
+      buildEvent({ title: 'Event today', start: '2027-01-08T20:00:00.000Z', end: null }),
+      buildEvent({ title: 'Event later', start: '2027-01-20T20:00:00.000Z', end: null }),
+    ];
+    await openThread([], { records: { events, families: [{ ...family, timezone: 'Pacific/Auckland' }] } });
+    await press('Attach an event or expense');
+    expect(screen.getAllByText(/^Event \w+$/).at(-1)).toHaveTextContent('Event later');
+  });
+
   it('discards a message that was not sent', async () => {
     await openThread();
     await fill('Message Sam', 'Hello');
@@ -152,6 +197,18 @@ describe('search', () => {
     });
     await press(/Old shoes$/);
     expect(await screen.findByText('Size 3')).toBeOnTheScreen();
+  });
+
+  it('adds the next page of matches', async () => {
+    await search({
+      'GET /messages': ({ query }) => ({
+        data: query.cursor
+          ? { records: [buildMessage({ body: 'Oldest shoes' })], nextCursor: null }
+          : { records: [buildMessage({ body: 'Old shoes' })], nextCursor: 'next' },
+      }),
+    });
+    await press('Show older matches');
+    expect(screen.getByText('Oldest shoes')).toBeOnTheScreen();
   });
 
   it('falls back to the cache while offline, and says so', async () => {

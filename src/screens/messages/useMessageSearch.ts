@@ -1,10 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
-import { searchMessages, type Message } from '../../domain/messages/thread';
-import { useAction, type Action } from '../../hooks/useAction';
+import { searchMessages } from '../../domain/messages/search';
+import type { Message } from '../../domain/messages/thread';
+import { useAction } from '../../hooks/useAction';
 import { useFamilyScope, useRecords } from '../../hooks/useFamily';
+import type { OlderRecords } from '../../hooks/useOlderRecords';
 import { useRequest } from '../../hooks/useRequest';
 
-const TYPING_PAUSE_MS = 300;
+const DEBOUNCE_MS = 300;
 const PAGE_SIZE = 30;
 
 interface MessageSearch {
@@ -12,7 +14,7 @@ interface MessageSearch {
   /** `partial` when the server could not be asked, so `results` are from this phone only. */
   status: 'searching' | 'partial' | 'complete';
   retry(): void;
-  loadMore: Action<[]>;
+  older: OlderRecords;
 }
 
 /** Matches from the cache show at once, and the server's replace them. */
@@ -27,7 +29,7 @@ export function useMessageSearch(text: string): MessageSearch {
   }>();
 
   useEffect(() => {
-    const timer = setTimeout(() => setSearch(text), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setSearch(text), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [text]);
 
@@ -46,7 +48,13 @@ export function useMessageSearch(text: string): MessageSearch {
     setLaterPages({ search, records: [...loaded.records, ...records], nextCursor });
   });
 
-  const controls = { retry: firstPage.reload, loadMore };
+  function getOlderStatus(): OlderRecords['status'] {
+    if (search !== text || !loaded?.nextCursor) return 'complete';
+    if (loadMore.isBusy) return 'loading';
+    return loadMore.errorText ? 'failed' : 'idle';
+  }
+
+  const controls = { retry: firstPage.reload, older: { status: getOlderStatus(), loadMore: loadMore.run } };
   if (!text) return { ...controls, results: [], status: 'complete' };
   if (search === text && loaded) return { ...controls, results: loaded.records, status: 'complete' };
   return {

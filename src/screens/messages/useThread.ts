@@ -1,45 +1,40 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import {
   getMessageCursor,
-  RECENT_MESSAGE_COUNT,
+  listRecentMessages,
   sortLatestFirst,
   type Message,
 } from '../../domain/messages/thread';
-import { useAction, type Action } from '../../hooks/useAction';
 import { useFamilyScope, useRecords } from '../../hooks/useFamily';
+import { useOlderRecords, type OlderRecords } from '../../hooks/useOlderRecords';
 
 const PAGE_SIZE = 50;
 
 interface Thread {
   /** Latest first, with no gaps. */
   messages: Message[];
-  loadOlder: Action<[]>;
+  older: OlderRecords;
 }
 
-/** A pull can bring an old message without its neighbours, so only the recent ones and the loaded pages are shown. */
+/** A pull or a search can bring an old message without its neighbours, so only the recent ones and the loaded pages are shown. */
 export function useThread(): Thread {
-  const { api, engine } = useFamilyScope();
+  const { api } = useFamilyScope();
   const records = useRecords('messages');
-  const [history, setHistory] = useState<{ oldestCursor: string; isComplete: boolean }>();
 
-  const messages = useMemo(
-    () =>
-      sortLatestFirst(records).filter((message, index) =>
-        history ? getMessageCursor(message) >= history.oldestCursor : index < RECENT_MESSAGE_COUNT,
-      ),
-    [records, history],
-  );
+  function fetchPage(cursor: string | undefined): Promise<{ records: Message[]; nextCursor: string | null }> {
+    const oldestRecent = listRecentMessages(records).at(-1);
+    const query = { cursor: cursor ?? (oldestRecent && getMessageCursor(oldestRecent)), limit: PAGE_SIZE };
+    return api.call('listMessages', { query });
+  }
 
-  const loadOlder = useAction(async () => {
-    const oldest = messages.at(-1);
-    if (!oldest || history?.isComplete) return;
-    const query = { cursor: getMessageCursor(oldest), limit: PAGE_SIZE };
-    const page = await engine.loadHistory('messages', () => api.call('listMessages', { query }));
-    setHistory({
-      oldestCursor: getMessageCursor(page.records.at(-1) ?? oldest),
-      isComplete: page.nextCursor === null,
-    });
-  });
+  const older = useOlderRecords('messages', 'thread', fetchPage, { isLazy: true });
+  const { cursor } = older;
+  const isComplete = older.status === 'complete';
+  const messages = useMemo(() => {
+    if (isComplete) return sortLatestFirst(records);
+    if (!cursor) return listRecentMessages(records);
+    return sortLatestFirst(records.filter((message) => getMessageCursor(message) >= cursor));
+  }, [records, cursor, isComplete]);
 
-  return { messages, loadOlder };
+  return { messages, older };
 }

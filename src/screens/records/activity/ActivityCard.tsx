@@ -15,10 +15,11 @@ import { formatCount } from '../../../domain/text';
 import { usePeople } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
 import { useProposalText } from '../../../hooks/useProposalText';
+import { spacing } from '../../../theme';
 
 function ValueRow({ label, text, previousText }: ActivityValue): ReactElement {
   return (
-    <Row gap="sm" style={styles.top}>
+    <Row gap="none" isWrapping style={styles.top}>
       <AppText variant="detail" color="textSecondary" style={styles.label}>
         {label}
       </AppText>
@@ -67,6 +68,7 @@ export function ActivityCard({
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
-  label: { width: '32%' },
-  value: { flex: 1 },
+  // A label that outgrows its column, as at a large font scale, moves the value to the next line.
+  label: { minWidth: '36%', paddingRight: spacing.sm },
+  value: { flexGrow: 1, flexBasis: '60%' },
 });

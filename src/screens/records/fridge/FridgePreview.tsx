@@ -60,6 +60,12 @@ export function FridgePreview({ month }: { month: FridgeMonth }): ReactElement {
             <AppText variant="detailStrong" style={styles.legendItem}>{`${nameForChildren}’s house`}</AppText>
           </Row>
         ))}
+        {month.days.some((day) => day?.eventTitles.length) && (
+          <Row gap="xs">
+            <Icon name="star" size={12} color="warning" />
+            <AppText variant="detailStrong">Event</AppText>
+          </Row>
+        )}
       </Row>
     </>
   );
