@@ -1,3 +1,4 @@
+import { addAcceptedExpense } from '../../server/dev/expenseFactories';
 import { renderReceipt } from '../../server/dev/seed/illustrations/receipt';
 import { fillExpense } from '../support/expenseSteps';
 import { pickFiles } from '../support/photoSteps';
@@ -26,7 +27,7 @@ export const expenseScenes: Scene[] = [
       await capture('disputed');
       await phone.press('Back');
       await phone.press(/^Swimming term, /);
-      await phone.getButton('Add again').scrollIntoViewIfNeeded();
+      await phone.getText('Added by you').scrollIntoViewIfNeeded();
       await capture('history');
       await phone.press('Back');
       await phone.choose('Settled');
@@ -39,6 +40,33 @@ export const expenseScenes: Scene[] = [
       await phone.setServerDown(true);
       await phone.press('Previous month');
       await capture('spending-error');
+    },
+  },
+  {
+    name: 'expenses-currencies',
+    user: 'newFamily',
+    async run({ phone, family: { alex, sam }, capture }) {
+      await sam.api.call('POST', '/settlements', { expenseIds: [await addAcceptedExpense(alex, sam)] });
+      const [settlement] = (await alex.api.call('GET', '/settlements')).records;
+      await alex.api.call('POST', `/settlements/${settlement.id}/not-received`);
+      await addAcceptedExpense(sam, alex, {
+        description: 'Winter coat',
+        amountMinor: 5499,
+        category: 'clothing',
+      });
+      await addAcceptedExpense(sam, alex, {
+        description: 'Ski school',
+        amountMinor: 24_000,
+        currency: 'EUR',
+      });
+      await phone.openTab('Expenses');
+      await phone.getText('3 accepted').waitFor();
+      await capture('open');
+      await phone.press('Settle all');
+      await capture('settle');
+      await phone.press('Close');
+      await phone.press(/^Settlement history/);
+      await capture('not-received');
     },
   },
   {

@@ -29,7 +29,8 @@ export function createExpense(
   });
 }
 
-export function reviseExpense(
+/** Sending a disputed expense again unchanged asks for a new answer. A pending one is already waiting for that. */
+export async function reviseExpense(
   engine: SyncEngine,
   expense: Expense,
   terms: ExpenseTerms,
@@ -37,6 +38,7 @@ export function reviseExpense(
 ): Promise<void> {
   const { id, description } = expense;
   const changedFields = getChangedFields(expense, terms);
+  if (expense.status === 'pending' && Object.keys(changedFields).length === 0) return;
   // An amount means nothing without its currency, so the two travel together.
   const hasNewAmount = 'amountMinor' in changedFields || 'currency' in changedFields;
   return engine.enqueue({

@@ -16,7 +16,8 @@ export interface Balance {
 
 /** An expense's share with the sign that it has in a balance owed to `creditorId`. */
 export function getSignedShare({ payerId, owedMinor }: Expense, creditorId: string): number {
-  return payerId === creditorId ? owedMinor : -owedMinor;
+  // Negating a share of 0 would give -0, which is formatted with a minus sign.
+  return payerId === creditorId ? owedMinor : 0 - owedMinor;
 }
 
 export function sortExpenses(expenses: Expense[]): Expense[] {

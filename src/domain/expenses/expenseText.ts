@@ -57,7 +57,10 @@ export function describeStep(
   const [previous, current] = [entry.previous, entry.current] as [Expense, Expense];
   const verb = stepVerbs[action] ?? capitalize(action);
   const title = actorId ? `${verb} by ${people.getParent(actorId).objectLabel}` : verb;
-  if (action === 'revised') return { title, details: listChanges(previous, current, people, formatter) };
+  if (action === 'revised') {
+    const changes = listChanges(previous, current, people, formatter);
+    return { title, details: changes.length > 0 ? changes : ['Sent again without changes'] };
+  }
   if (action === 'disputed') return { title, details: [`“${current.disputeNote}”`] };
   if (action !== 'created' && action !== 'accepted') return { title, details: [] };
 

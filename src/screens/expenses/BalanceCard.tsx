@@ -8,7 +8,6 @@ import { isUndecided } from '../../domain/expenses/expenseList';
 import { describeBalance } from '../../domain/expenses/expenseText';
 import { useFamily, usePeople, useRecords, useSyncState } from '../../hooks/useFamily';
 import { selectBalances } from '../../store/expenseSelectors';
-import { spacing } from '../../theme';
 import { useFormatMoney } from './useFormatMoney';
 
 const MAX_FIGURE_LENGTH = 11;
@@ -52,8 +51,8 @@ export function BalanceCard({ onSettle }: { onSettle(): void }): ReactElement {
   ];
 
   return (
-    <HeroCard style={styles.card}>
-      <Row isWrapping style={styles.row}>
+    <HeroCard>
+      <Row isWrapping>
         <Column gap="none" style={styles.figures}>
           {balances.length === 0 && (
             <Figure caption="Nothing owed" amountText={formatMoney(0, currency)} isMain />
@@ -66,18 +65,22 @@ export function BalanceCard({ onSettle }: { onSettle(): void }): ReactElement {
               isMain={balances.length === 1}
             />
           ))}
+          <AppText variant="detail" color="onDarkSecondary">
+            {counts.filter(Boolean).join(' · ') || 'Accepted expenses add up here'}
+          </AppText>
         </Column>
-        {acceptedCount > 0 && <Button title="Settle all" variant="accent" isCompact onPress={onSettle} />}
+        {acceptedCount > 0 && (
+          <View style={styles.action}>
+            <Button title="Settle all" variant="accent" isCompact onPress={onSettle} />
+          </View>
+        )}
       </Row>
-      <AppText variant="detail" color="onDarkSecondary">
-        {counts.filter(Boolean).join(' · ') || 'Accepted expenses add up here'}
-      </AppText>
     </HeroCard>
   );
 }
 
+// The figures take the free space of a shared line, and the button fills a line of its own.
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
-  row: { justifyContent: 'space-between' },
-  figures: { maxWidth: '100%' },
+  figures: { flexGrow: 1000, maxWidth: '100%' },
+  action: { flexGrow: 1 },
 });

@@ -42,6 +42,7 @@ export function DisputeExpenseScreen({ route }: ScreenProps<'DisputeExpense'>): 
         hint="Say what would need to change. The note is kept in the expense’s history."
         validate={validateNote}
         multiline
+        autoFocus
       />
       <SubmitButton control={form.control} title="Send dispute" onPress={submit} />
     </FormSheet>

@@ -16,6 +16,7 @@ import { spacing } from '../../theme';
 import { AnswerButtons } from './AnswerButtons';
 import { categoryStyles } from './categories';
 import { ExpenseStatusBadge } from './ExpenseStatusBadge';
+import { FigureRow } from './FigureRow';
 import { useFormatMoney } from './useFormatMoney';
 
 export const ExpenseCard = memo(function ExpenseCard({ expense }: { expense: Expense }): ReactElement {
@@ -27,9 +28,10 @@ export const ExpenseCard = memo(function ExpenseCard({ expense }: { expense: Exp
     expense;
   const needsAnswer = needsAnswerFrom(expense, people.me.id);
   const amountText = formatMoney(amountMinor, currency);
+  const dateText = formatter.formatDate(date, 'dayMonth').replaceAll(' ', '\u00A0');
   const facts = needsAnswer
     ? [`your share ${formatMoney(owedMinor, currency)}`]
-    : [childId && getChildLabel(childId, people), formatter.formatDate(date, 'dayMonth')];
+    : [childId && getChildLabel(childId, people), dateText];
   const detail = [`${people.getParent(payerId).label} paid`, ...facts].filter(Boolean).join(' · ');
 
   return (
@@ -41,19 +43,17 @@ export const ExpenseCard = memo(function ExpenseCard({ expense }: { expense: Exp
       >
         <IconTile {...categoryStyles[category]} />
         <Column gap="none" isFlexible>
-          <AppText variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {description}
-          </AppText>
-          <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.5}>
-            {detail}
-          </AppText>
+          <FigureRow figure={<AppText variant="rowTitle">{amountText}</AppText>}>
+            <AppText variant="rowTitle" numberOfLines={3}>
+              {description}
+            </AppText>
+          </FigureRow>
+          <FigureRow figure={<ExpenseStatusBadge status={status} />}>
+            <AppText variant="detail" color="textSecondary" style={styles.detail}>
+              {detail}
+            </AppText>
+          </FigureRow>
           <SyncBadge recordId={id} />
-        </Column>
-        <Column gap="xs" style={styles.figures}>
-          <AppText variant="rowTitle" maxFontSizeMultiplier={1.5}>
-            {amountText}
-          </AppText>
-          <ExpenseStatusBadge status={status} />
         </Column>
       </Touchable>
       {needsAnswer && <AnswerButtons expense={expense} />}
@@ -64,5 +64,5 @@ export const ExpenseCard = memo(function ExpenseCard({ expense }: { expense: Exp
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  figures: { alignItems: 'flex-end', maxWidth: '45%' },
+  detail: { paddingVertical: spacing.xs },
 });

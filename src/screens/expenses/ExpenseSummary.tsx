@@ -5,11 +5,12 @@ import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import type { Expense } from '../../domain/expenses/types';
 import { usePeople } from '../../hooks/useFamily';
+import { spacing } from '../../theme';
 import { categoryStyles } from './categories';
 import { ExpenseStatusBadge } from './ExpenseStatusBadge';
 import { useFormatMoney } from './useFormatMoney';
 
-/** An expense in one line, for a card that another area draws around it. */
+/** An expense in one row, for a card that another area draws around it. */
 export function ExpenseSummary({ expense }: { expense: Expense }): ReactElement {
   const { description, amountMinor, currency, category, childId, status } = expense;
   const childName = usePeople().formatChildNames(childId ? [childId] : []);
@@ -17,18 +18,23 @@ export function ExpenseSummary({ expense }: { expense: Expense }): ReactElement 
   return (
     <Row>
       <IconTile {...categoryStyles[category]} />
-      <Column gap="none" style={styles.text}>
-        <AppText variant="rowTitle" numberOfLines={2}>
-          {description}
-        </AppText>
-        <AppText variant="detail" color="textSecondary">
-          {[amountText, childName].filter(Boolean).join(' · ')}
-        </AppText>
-      </Column>
-      <ExpenseStatusBadge status={status} />
+      <Row gap="xs" isWrapping style={styles.content}>
+        <Column gap="none" style={styles.text}>
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {description}
+          </AppText>
+          <AppText variant="detail" color="textSecondary">
+            {[amountText, childName].filter(Boolean).join(' · ')}
+          </AppText>
+        </Column>
+        <ExpenseStatusBadge status={status} />
+      </Row>
     </Row>
   );
 }
 
 // Sized by its content, so the row also fits a message bubble that has no width of its own.
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, flexShrink: 1, columnGap: spacing.md },
+  text: { flexGrow: 1, flexShrink: 1 },
+});

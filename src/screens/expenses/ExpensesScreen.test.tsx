@@ -78,6 +78,19 @@ describe('Settle all', () => {
     expect(findRequest('POST /settlements').body).toEqual({ expenseIds: ['trip'] });
   });
 
+  it('names the payer of a share that reduces the balance', async () => {
+    const paidByDebtor = buildExpense({
+      status: 'accepted',
+      description: 'Coat',
+      amountMinor: 2000,
+      owedMinor: 1000,
+      ...paidBySam,
+    });
+    await openExpenses([accepted, paidByDebtor]);
+    await press('Settle all');
+    expect(screen.getByLabelText('Coat, -£10.00')).toHaveTextContent(/Sam paid £20.00/);
+  });
+
   it('says so when the server is unreachable', async () => {
     await openExpenses([accepted]);
     await press('Settle all');

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { ParentAvatar } from '../../components/ParentAvatar';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { Expense } from '../../domain/expenses/types';
 import type { ParentView } from '../../domain/people';
 import { usePeople } from '../../hooks/useFamily';
+import { FigureRow } from './FigureRow';
 import { useFormatMoney } from './useFormatMoney';
 
 function Share({
@@ -23,10 +23,11 @@ function Share({
   return (
     <Row accessible role="group" aria-label={`${caption}, ${percentage}%, ${amountText}`} gap="sm">
       <ParentAvatar parent={parent} size="small" />
-      <Row gap="xs" isFlexible isWrapping style={styles.text}>
-        <AppText>{`${caption} · ${percentage}%`}</AppText>
-        <AppText variant="rowTitle">{amountText}</AppText>
-      </Row>
+      <Column isFlexible>
+        <FigureRow figure={<AppText variant="rowTitle">{amountText}</AppText>}>
+          <AppText>{`${caption} · ${percentage}%`}</AppText>
+        </FigureRow>
+      </Column>
     </Row>
   );
 }
@@ -65,5 +66,3 @@ export function SharesCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ text: { justifyContent: 'space-between' } });

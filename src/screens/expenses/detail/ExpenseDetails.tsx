@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { isUndecided } from '../../../domain/expenses/expenseList';
 import type { Expense } from '../../../domain/expenses/types';
 import { usePeople } from '../../../hooks/useFamily';
 import { useParentNavigation } from '../../../navigation/useParentNavigation';
+import { MessageAboutButton } from '../../messages/MessageAboutButton';
 import { AnswerButtons } from '../AnswerButtons';
 import { SharesCard } from '../SharesCard';
 import { ExpenseHistory } from './ExpenseHistory';
@@ -28,13 +30,17 @@ export function ExpenseDetails({ expense }: { expense: Expense }): ReactElement 
       {receiptPhotoId ? (
         <ReceiptCard key={receiptPhotoId} photoId={receiptPhotoId} description={expense.description} />
       ) : null}
+      <Row isWrapping>
+        <MessageAboutButton attachment={{ type: 'expense', refId: id, title: expense.description }} />
+        <Button
+          title="Add again"
+          icon="repeat"
+          variant="card"
+          isFlexible
+          onPress={() => navigation.navigate('ExpenseEditor', { mode: 'repeat', expenseId: id })}
+        />
+      </Row>
       <ExpenseHistory expenseId={id} />
-      <Button
-        title="Add again"
-        icon="repeat"
-        variant="card"
-        onPress={() => navigation.navigate('ExpenseEditor', { mode: 'repeat', expenseId: id })}
-      />
     </>
   );
 }

@@ -1,6 +1,4 @@
 import { useCallback, type ReactElement } from 'react';
-import type { ApiClient } from '../../../api/client';
-import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
@@ -12,16 +10,7 @@ import { describeStep } from '../../../domain/expenses/expenseText';
 import { useFamilyScope, usePeople, useSyncState } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
 import { useRequest } from '../../../hooks/useRequest';
-
-async function fetchSteps(
-  api: ApiClient,
-  recordId: string,
-  cursor?: number,
-): Promise<Schemas['ActivityEntry'][]> {
-  const query = { recordId, recordTypes: 'expenses', cursor };
-  const { records, nextCursor } = await api.call('listActivity', { query });
-  return nextCursor === null ? records : [...records, ...(await fetchSteps(api, recordId, nextCursor))];
-}
+import { fetchRecordHistory } from '../../records/activity/fetchRecordHistory';
 
 function Steps({ expenseId }: { expenseId: string }): ReactElement {
   const { api } = useFamilyScope();
@@ -31,11 +20,11 @@ function Steps({ expenseId }: { expenseId: string }): ReactElement {
     data: entries,
     errorText,
     reload,
-  } = useRequest(useCallback(() => fetchSteps(api, expenseId), [api, expenseId]));
+  } = useRequest(useCallback(() => fetchRecordHistory(api, 'expenses', expenseId), [api, expenseId]));
 
   if (errorText)
     return (
-      <Notice tone="info" text={`The history couldn’t be loaded. ${errorText}`}>
+      <Notice tone="info" text="The history needs a connection.">
         <Button title="Try again" variant="card" isCompact onPress={reload} />
       </Notice>
     );

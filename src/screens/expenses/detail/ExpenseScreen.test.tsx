@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildMessage } from '../../../../test/eventFactories';
 import { buildExpense, paidBySam } from '../../../../test/expenseFactories';
 import { NOW } from '../../../../test/factories';
 import { fill, press, renderApp } from '../../../../test/renderApp';
@@ -50,6 +51,28 @@ describe('Expense', () => {
     });
   });
 
+  it('sends no revision of a pending expense that changes nothing', async () => {
+    const { findRequest } = await openExpense();
+    await press('Revise');
+    await press('Send revision');
+    expect(findRequest('PATCH /expenses/trip')).toBeUndefined();
+  });
+
+  it('says when a disputed expense was sent again unchanged', async () => {
+    const expense = buildExpense();
+    const records = [
+      { id: 1, actorId: 'A', action: 'revised', previous: expense, current: expense, createdAt: NOW },
+    ];
+    await openExpense({}, { 'GET /activity': () => ({ data: { records, nextCursor: null } }) });
+    expect(screen.getByText(/^Sent again without changes/)).toBeOnTheScreen();
+  });
+
+  it('opens the thread with its card on the draft', async () => {
+    await openExpense();
+    await press('Discuss');
+    expect(hasButton('Attached expense: School trip')).toBe(true);
+  });
+
   it('withdraws after a confirmation', async () => {
     const { findRequest } = await openExpense();
     await press('Withdraw');
@@ -74,5 +97,36 @@ describe('Expense', () => {
     await openExpense({ receiptPhotoId: 'receipt' });
     await press(/^Receipt/);
     expect(screen.getByLabelText('Receipt for School trip')).toBeOnTheScreen();
+  });
+});
+
+describe('An expense that is older than the cache', () => {
+  const respondWithExpense = () => ({
+    data: buildExpense({ id: 'old', status: 'settled', date: '2019-03-01' }),
+  });
+
+  async function openFromMessage(respond?) {
+    const messages = [buildMessage({ attachment: { type: 'expense', refId: 'old', title: 'School trip' } })];
+    const app = await renderApp({ records: { messages }, responders: { 'GET /expenses/old': respond } });
+    await press(/^Messages/, 'tab');
+    await press('Attached expense: School trip');
+    return app;
+  }
+
+  it('is fetched from the server', async () => {
+    await openFromMessage(respondWithExpense);
+    expect(screen.getByLabelText('Sam’s share, 50%, £40.00')).toBeOnTheScreen();
+  });
+
+  it('is reported as unavailable when the server has none', async () => {
+    await openFromMessage(() => ({ status: 404, data: { code: 'not_found' } }));
+    expect(screen.getByText('This expense isn’t available.')).toBeOnTheScreen();
+  });
+
+  it('loads on retry after a failure', async () => {
+    const { responders } = await openFromMessage();
+    responders['GET /expenses/old'] = respondWithExpense;
+    await press('Try again');
+    expect(screen.getByLabelText('Sam’s share, 50%, £40.00')).toBeOnTheScreen();
   });
 });

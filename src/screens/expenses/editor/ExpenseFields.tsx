@@ -49,6 +49,7 @@ export function ExpenseFields({ form }: { form: UseFormReturn<ExpenseValues> }):
         icon="wallet-outline"
         placeholder={`${formatAmountInput(0, currency.value, locale.decimalSeparator)} ${currency.value}`}
         inputMode="decimal"
+        autoFocus={form.formState.defaultValues?.amountText === ''}
         validate={validateAmount}
       />
       <FormTextField

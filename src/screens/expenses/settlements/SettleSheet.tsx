@@ -3,44 +3,14 @@ import { SectionList, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
-import { getSignedShare } from '../../../domain/expenses/balances';
-import { describeBalance } from '../../../domain/expenses/expenseText';
-import { usePeople, useSyncState } from '../../../hooks/useFamily';
+import { useSyncState } from '../../../hooks/useFamily';
 import { spacing } from '../../../theme';
-import { useFormatMoney } from '../useFormatMoney';
+import { ShareLine, TotalLine } from './SettleLines';
 import { useSettlement } from './useSettlement';
 
-function Line({
-  text,
-  amountText,
-  isTotal,
-}: {
-  text: string;
-  amountText: string;
-  isTotal?: boolean;
-}): ReactElement {
-  return (
-    <Row
-      accessible
-      role="group"
-      aria-label={`${text}, ${amountText}`}
-      style={isTotal ? styles.total : styles.line}
-    >
-      <Column isFlexible>
-        <AppText variant={isTotal ? 'section' : 'body'} color={isTotal ? 'text' : 'textSecondary'}>
-          {text}
-        </AppText>
-      </Column>
-      <AppText variant={isTotal ? 'title' : 'body'}>{amountText}</AppText>
-    </Row>
-  );
-}
-
 function SettlementReview({ onClose }: { onClose(): void }): ReactElement {
-  const people = usePeople();
-  const formatMoney = useFormatMoney();
   const isOnline = useSyncState((state) => state.isOnline);
   const { balances, settle } = useSettlement(onClose);
 
@@ -56,28 +26,24 @@ function SettlementReview({ onClose }: { onClose(): void }): ReactElement {
     <>
       <SectionList
         sections={balances.map((balance) => ({ key: balance.key, balance, data: balance.expenses }))}
-        renderSectionHeader={({ section: { balance } }) => (
-          <Line
-            text={describeBalance(balance, people)}
-            amountText={formatMoney(balance.amountMinor, balance.currency)}
-            isTotal
-          />
-        )}
+        renderSectionHeader={({ section }) => <TotalLine balance={section.balance} />}
         renderItem={({ item, section }) => (
-          <Line
-            text={item.description}
-            amountText={formatMoney(getSignedShare(item, section.balance.creditorId) || 0, item.currency)}
-          />
+          <ShareLine expense={item} creditorId={section.balance.creditorId} />
         )}
+        ListHeaderComponent={
+          <AppText variant="subhead" color="textSecondary">
+            Twinporch doesn’t move money. Confirm once the payment has been made; the parent who is owed can
+            undo this if it doesn’t arrive.
+          </AppText>
+        }
         stickySectionHeadersEnabled={false}
         windowSize={5}
+        role="group"
+        aria-label="Shares"
+        tabIndex={0}
         contentContainerStyle={styles.list}
       />
       <Column style={styles.footer}>
-        <AppText variant="detail" color="textSecondary">
-          Twinporch doesn’t move money. Confirm once the payment has been made; the parent who is owed can
-          undo this if it doesn’t arrive.
-        </AppText>
         {isOnline ? (
           <Notice text={settle.errorText} />
         ) : (
@@ -100,7 +66,5 @@ export function SettleSheet({ isVisible, onClose }: { isVisible: boolean; onClos
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg },
-  total: { paddingVertical: spacing.sm },
-  line: { paddingVertical: spacing.xs },
   footer: { padding: spacing.lg },
 });

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Column, Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
 import { ParentAvatar } from '../../../components/ParentAvatar';
 import { SyncBadge } from '../../../components/SyncBadge';
 import type { Settlement } from '../../../domain/expenses/types';
@@ -13,9 +12,11 @@ import { formatCount } from '../../../domain/text';
 import { useFamilyScope, useIsWaiting, usePeople } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
 import { markNotReceived } from '../../../store/expenseMutations';
+import { createThemedStyles, spacing } from '../../../theme';
 import { useFormatMoney } from '../useFormatMoney';
 
 export function SettlementCard({ settlement }: { settlement: Settlement }): ReactElement {
+  const styles = useStyles();
   const { engine } = useFamilyScope();
   const people = usePeople();
   const formatter = useFormatter();
@@ -30,7 +31,7 @@ export function SettlementCard({ settlement }: { settlement: Settlement }): Reac
     <Card>
       <Row>
         <ParentAvatar parent={debtor} />
-        <Column gap="none" isFlexible>
+        <Column gap="xs" isFlexible>
           <AppText variant="rowTitle">
             {amountMinor > 0
               ? `${debtor.label} paid ${creditor.objectLabel} ${amountText}`
@@ -42,26 +43,20 @@ export function SettlementCard({ settlement }: { settlement: Settlement }): Reac
           <SyncBadge recordId={id} />
         </Column>
       </Row>
-      <Row isWrapping style={styles.status}>
-        {notReceivedAt === null ? (
-          <Badge text="Settled" tone="success" icon="checkmark-circle" />
-        ) : (
-          <Badge
-            text={`Not received · ${formatter.formatInstant(notReceivedAt)}`}
-            tone="danger"
-            icon="alert-circle"
-          />
-        )}
-        {canReopen && (
-          <Button
-            title="Not received"
-            icon="flag-outline"
-            variant="secondary"
-            isCompact
-            onPress={() => setIsConfirming(true)}
-          />
-        )}
-      </Row>
+      {notReceivedAt !== null && (
+        <Notice
+          tone="warning"
+          text={`${creditor.label} marked this as not received · ${formatter.formatInstant(notReceivedAt)}`}
+        />
+      )}
+      {canReopen && (
+        <Row gap="sm" isWrapping style={styles.question}>
+          <AppText variant="subhead" color="textSecondary">
+            Didn’t get it?
+          </AppText>
+          <Button title="Not received" variant="secondary" isCompact onPress={() => setIsConfirming(true)} />
+        </Row>
+      )}
       <ConfirmSheet
         isVisible={isConfirming}
         title="Payment not received?"
@@ -74,4 +69,11 @@ export function SettlementCard({ settlement }: { settlement: Settlement }): Reac
   );
 }
 
-const styles = StyleSheet.create({ status: { justifyContent: 'space-between' } });
+const useStyles = createThemedStyles((colors) => ({
+  question: {
+    justifyContent: 'space-between',
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -14,6 +14,7 @@ import { capitalize } from '../../../domain/text';
 import { useFamily, usePeople } from '../../../hooks/useFamily';
 import { useColors } from '../../../theme';
 import { categoryStyles } from '../categories';
+import { FigureRow } from '../FigureRow';
 import { useFormatMoney } from '../useFormatMoney';
 import { Donut } from './Donut';
 
@@ -31,12 +32,9 @@ function Bar({ label, slice, currency, color, picture }: BarProps): ReactElement
     <Row>
       {picture}
       <Column gap="xs" isFlexible>
-        <Row gap="sm">
-          <Column isFlexible>
-            <AppText>{label}</AppText>
-          </Column>
-          <AppText variant="rowTitle">{amountText}</AppText>
-        </Row>
+        <FigureRow figure={<AppText variant="rowTitle">{amountText}</AppText>}>
+          <AppText>{label}</AppText>
+        </FigureRow>
         <ProgressBar label={`${label}, ${amountText}`} fraction={slice.fraction} color={color} />
       </Column>
     </Row>
