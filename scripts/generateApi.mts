@@ -1,10 +1,11 @@
-// Generates the app's API types, route table and field limits from server/openapi.json.
+// Generates the app's API types, route table, field limits and periods from server/openapi.json.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import openapiTS, { astToString } from 'openapi-typescript';
 
 interface JsonSchema {
   properties?: Record<string, JsonSchema>;
   items?: JsonSchema;
+  'x-periods'?: Record<string, number>;
 }
 
 interface Operation {
@@ -50,6 +51,13 @@ const files = {
     operations.map(({ operationId, requestBody }) => [
       operationId,
       extractLimits(Object.values(requestBody?.content ?? {})[0]?.schema ?? {}),
+    ]),
+  ),
+  'periods.ts': printConstant(
+    'periods',
+    Object.entries<JsonSchema>(document.components.schemas).map(([name, schema]) => [
+      name,
+      schema['x-periods'],
     ]),
   ),
 };

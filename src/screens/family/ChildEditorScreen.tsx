@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { periods } from '../../api/generated/periods';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -29,7 +30,7 @@ export function ChildEditorScreen({ route }: ScreenProps<'ChildEditor'>): ReactE
           <ConfirmSheet
             isVisible={isConfirming}
             title={`Delete ${child.name}?`}
-            message={`${child.name} disappears from the calendar${hasCoParent ? `, and ${coParent.displayName} is told` : ''}. You can restore the profile for 30 days. After that their lists, routines and moods are erased; expenses stay.`}
+            message={`${child.name} disappears from the calendar${hasCoParent ? `, and ${coParent.displayName} is told` : ''}. You can restore the profile for ${periods.Child.restoreDays} days. After that their lists, routines and moods are erased; expenses stay.`}
             confirmTitle={`Delete ${child.name}`}
             onConfirm={() => archiveChild(engine, child)}
             onClose={() => setIsConfirming(false)}

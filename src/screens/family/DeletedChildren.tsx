@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { periods } from '../../api/generated/periods';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
@@ -9,8 +10,6 @@ import { useFamilyScope, usePeople } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
 import { restoreChild } from '../../store/childMutations';
 
-const RESTORE_PERIOD_DAYS = 30;
-
 /** The children who can still be restored. With `isByCoParentOnly`, it tells a parent what the other one did. */
 export function DeletedChildren({ isByCoParentOnly }: { isByCoParentOnly?: boolean }): ReactElement | null {
   const { engine } = useFamilyScope();
@@ -19,7 +18,10 @@ export function DeletedChildren({ isByCoParentOnly }: { isByCoParentOnly?: boole
   const entries = people.allChildren.flatMap((child) => {
     if (!child.archivedAt) return [];
     const deleter = people.getParent(child.archivedBy ?? people.me.id);
-    const lastDate = addDays(toWallTime(child.archivedAt, formatter.zone).date, RESTORE_PERIOD_DAYS - 1);
+    const lastDate = addDays(
+      toWallTime(child.archivedAt, formatter.zone).date,
+      periods.Child.restoreDays - 1,
+    );
     return lastDate < formatter.today || (isByCoParentOnly && deleter.isMe)
       ? []
       : [{ child, deleter, lastDate }];

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { periods } from '../../api/generated/periods';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
-import { DAY_MS } from '../../domain/durations';
+import { HOUR_MS } from '../../domain/durations';
 import { useFamilyScope, usePeople } from '../../hooks/useFamily';
 import { useFormatter, useNow } from '../../hooks/useFamilyTime';
 
-const UNDO_PERIOD_MS = DAY_MS;
+const UNDO_PERIOD_MS = periods.Parent.undoJoinHours * HOUR_MS;
 
 /** Lets the inviter remove whoever used the code, for a day. */
 export function UndoJoinCard(): ReactElement | null {

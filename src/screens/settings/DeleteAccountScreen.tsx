@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { periods } from '../../api/generated/periods';
 import { RowGroup } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { PasswordField } from '../../components/form/PasswordField';
@@ -37,7 +38,7 @@ export function DeleteAccountScreen(): ReactElement {
         />
         <ListRow
           leading={<IconTile icon="trash" tone="danger" />}
-          title="After 14 days"
+          title={`After ${periods.DeletionRequest.purgeDelayDays} days`}
           detail="Your profile, messages, photos, receipts and personal reminders are erased."
         />
         {hasFamily && (

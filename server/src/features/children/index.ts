@@ -3,7 +3,7 @@ import { createTextSchema, idParamsSchema, idSchema } from '../../http/fields.js
 import { defineReadRoutes } from '../../sync/readRoutes.js';
 import { defineWriteRoute } from '../../sync/writeRoute.js';
 import type { Feature } from '../feature.js';
-import { childType } from './recordType.js';
+import { childType, RESTORE_PERIOD_DAYS } from './recordType.js';
 import { archiveChild, createChild, restoreChild, updateChild } from './service.js';
 
 const profileSchema = z.object({
@@ -41,7 +41,7 @@ export const childrenFeature: Feature = {
     }),
     defineWriteRoute({
       operationId: 'archiveChild',
-      summary: 'Delete a child, restorably for 30 days',
+      summary: `Delete a child, restorably for ${RESTORE_PERIOD_DAYS} days`,
       method: 'delete',
       path: '/children/:id',
       access: 'parent',

@@ -3,6 +3,8 @@ import { ALL_PARENTS } from '../../sync/audience.js';
 import { defineRecordType, recordFields } from '../../sync/recordType.js';
 import { children } from './tables.js';
 
+export const RESTORE_PERIOD_DAYS = 30;
+
 const ownProfileSchema = z.object({
   ...recordFields,
   name: z.string(),
@@ -13,7 +15,7 @@ const ownProfileSchema = z.object({
 
 const childSchema = ownProfileSchema
   .extend({ pinHash: z.string().optional(), archivedBy: z.string().nullable().optional() })
-  .meta({ id: 'Child' });
+  .meta({ id: 'Child', 'x-periods': { restoreDays: RESTORE_PERIOD_DAYS } });
 
 export const childType = defineRecordType({
   name: 'children',

@@ -5,11 +5,10 @@ import { editRecord, findRecords, getRecord, insertRecord, updateRecord } from '
 import type { MemberWrite } from '../../sync/writeRoute.js';
 import { getFamilyDate } from '../../time/familyTime.js';
 import { notifyOtherParent } from '../notifications/notifyParent.js';
-import { childType } from './recordType.js';
+import { childType, RESTORE_PERIOD_DAYS } from './recordType.js';
 import { children, type ChildRow } from './tables.js';
 
 const MAX_CHILD_COUNT = 6;
-export const RESTORE_PERIOD_DAYS = 30;
 
 type Profile = Pick<ChildRow, 'name' | 'birthYear' | 'avatar' | 'pinHash'>;
 

@@ -5,10 +5,11 @@ import { identitySchema, passwordAttemptSchema } from '../accounts/schemas.js';
 import { assertPassword } from '../accounts/service.js';
 import { getIdentity } from '../accounts/sessions.js';
 import type { Feature } from '../feature.js';
+import { UNDO_JOIN_HOURS } from '../parents/schemas.js';
 import { defineDeletionPages } from './deletionPages.js';
 import { leaveFamily } from './leaveFamily.js';
 import { definePurgeJob } from './purge.js';
-import { requestDeletion, sendPurgeNoticeJob } from './requestDeletion.js';
+import { PURGE_DELAY_DAYS, requestDeletion, sendPurgeNoticeJob } from './requestDeletion.js';
 import { undoJoin } from './undoJoin.js';
 
 const deletionRequestSchema = z
@@ -20,7 +21,7 @@ const deletionRequestSchema = z
     purgeAt: z.string(),
     updatedAt: z.string(),
   })
-  .meta({ id: 'DeletionRequest' });
+  .meta({ id: 'DeletionRequest', 'x-periods': { purgeDelayDays: PURGE_DELAY_DAYS } });
 
 /** `features` are asked to purge their data about a parent or a child. */
 export function createLeavingFeature(features: Feature[]): Feature {
@@ -43,7 +44,7 @@ export function createLeavingFeature(features: Feature[]): Feature {
       }),
       defineRoute({
         operationId: 'undoJoin',
-        summary: 'Remove an account within 24 hours of its first join',
+        summary: `Remove an account within ${UNDO_JOIN_HOURS} hours of its first join`,
         method: 'post',
         path: '/family/undo-join',
         access: 'parent',
@@ -51,7 +52,7 @@ export function createLeavingFeature(features: Feature[]): Feature {
       }),
       defineRoute({
         operationId: 'requestDeletion',
-        summary: 'Close the account now, and purge its data in 14 days',
+        summary: `Close the account now, and purge its data in ${PURGE_DELAY_DAYS} days`,
         method: 'post',
         path: '/deletion-requests',
         access: 'account',

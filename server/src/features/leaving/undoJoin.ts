@@ -17,13 +17,12 @@ import { familyType } from '../families/recordType.js';
 import type { Feature } from '../feature.js';
 import { messageType } from '../messages/recordType.js';
 import { messages } from '../messages/tables.js';
+import { UNDO_JOIN_HOURS } from '../parents/schemas.js';
 import { findOtherParent, PLACEHOLDER_NAME } from '../parents/service.js';
 import { reminderType } from '../reminders/recordType.js';
 import { reminders } from '../reminders/tables.js';
 import { endAccess } from './leaveFamily.js';
 import { anonymizeParent } from './purge.js';
-
-const UNDO_PERIOD_HOURS = 24;
 
 /** The real co-parent will take over this parent id, so nothing that the wrong account did may stay under it. */
 async function voidActions(write: FamilyWrite, parentId: string): Promise<void> {
@@ -63,12 +62,12 @@ export async function undoJoin(
     const joiner = findOtherParent(write);
     if (
       joiner?.invitedBy !== inviterId ||
-      addHours(joiner.joinedAt as string, UNDO_PERIOD_HOURS).toISOString() <= write.now
+      addHours(joiner.joinedAt as string, UNDO_JOIN_HOURS).toISOString() <= write.now
     ) {
       throw new ApiError(
         409,
         'undo_not_available',
-        `Only the inviter can undo a first join, within ${UNDO_PERIOD_HOURS} hours`,
+        `Only the inviter can undo a first join, within ${UNDO_JOIN_HOURS} hours`,
       );
     }
     await endAccess(write, joiner.id);

@@ -4,6 +4,8 @@ import { recordFields } from '../../sync/recordType.js';
 import { PARENT_COLORS } from './colors.js';
 import { NOTIFICATION_TOPICS, PARENT_STATUSES } from './tables.js';
 
+export const UNDO_JOIN_HOURS = 24;
+
 export const colorSchema = z.enum(PARENT_COLORS).meta({ id: 'ParentColor' });
 export const notificationTopicSchema = z.enum(NOTIFICATION_TOPICS).meta({ id: 'NotificationTopic' });
 
@@ -32,4 +34,4 @@ export const parentSchema = sharedParentSchema
     emailEnabled: z.boolean().optional(),
     mutedTopics: z.array(notificationTopicSchema).optional(),
   })
-  .meta({ id: 'Parent' });
+  .meta({ id: 'Parent', 'x-periods': { undoJoinHours: UNDO_JOIN_HOURS } });

@@ -1,6 +1,8 @@
 import { html, type Html } from '../../http/html.js';
 import { renderPage } from '../../http/renderPage.js';
 import { defineRoute } from '../../http/route.js';
+import { RESTORE_PERIOD_DAYS } from '../children/recordType.js';
+import { PURGE_DELAY_DAYS } from '../leaving/requestDeletion.js';
 
 function renderPolicy(contactEmail: string): Html {
   return html`<p>
@@ -47,13 +49,14 @@ function renderPolicy(contactEmail: string): Html {
       <li><strong>Leave.</strong> Your access ends, and the records stay for the other parent.</li>
       <li>
         <strong>Delete.</strong> Use Settings, then “Delete my data”, or
-        <a href="/delete-account">this page</a>. Your account closes at once. After 14 days your profile,
-        messages, photos, receipts and personal reminders are erased. The schedule, events and expenses stay
-        for the other parent, under “Former co-parent”.
+        <a href="/delete-account">this page</a>. Your account closes at once. After ${PURGE_DELAY_DAYS} days
+        your profile, messages, photos, receipts and personal reminders are erased. The schedule, events and
+        expenses stay for the other parent, under “Former co-parent”.
       </li>
     </ul>
     <p>
-      A deleted child's data is erased after 30 days. When the last parent goes, the whole family is erased.
+      A deleted child's data is erased after ${RESTORE_PERIOD_DAYS} days. When the last parent goes, the whole
+      family is erased.
     </p>
     <h2>Questions</h2>
     <p>Write to <a href="mailto:${contactEmail}">${contactEmail}</a>.</p>`;
