@@ -94,6 +94,14 @@ describe('DELETE /child-devices/:id', () => {
   });
 });
 
+it('lists no device for a child who was deleted and restored', async () => {
+  const { alex, miaId } = await createFamily(server.url);
+  await pairChildDevice(alex, miaId);
+  await alex.api.call('DELETE', `/children/${miaId}`);
+  await alex.api.call('POST', `/children/${miaId}/restore`);
+  expect((await alex.api.call('GET', '/child-devices')).records).toEqual([]);
+});
+
 it("revokes only the given parent's devices and open codes", async () => {
   const { id, alex, sam, leoId, code } = await createCode();
   const devices = [await pairChildDevice(alex, leoId), await pairChildDevice(sam, leoId)];

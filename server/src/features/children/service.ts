@@ -1,9 +1,11 @@
 import { addDays } from 'date-fns';
-import { isNull } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { editRecord, findRecords, getRecord, insertRecord, updateRecord } from '../../sync/records.js';
 import type { MemberWrite } from '../../sync/writeRoute.js';
 import { getFamilyDate } from '../../time/familyTime.js';
+import { revokeDevices } from '../childDevices/service.js';
+import { childDevices } from '../childDevices/tables.js';
 import { notifyOtherParent } from '../notifications/notifyParent.js';
 import { childType, RESTORE_PERIOD_DAYS } from './recordType.js';
 import { children, type ChildRow } from './tables.js';
@@ -62,10 +64,12 @@ export async function archiveChild(write: MemberWrite, id: string): Promise<void
     { archivedAt: write.now, archivedBy: write.reader.id },
     'archived',
   );
+  // The devices wipe themselves, so a restore must not list them as paired.
+  await revokeDevices(write, eq(childDevices.childId, id));
   await notifyOtherParent(write, {
     topic: 'schedule',
     title: 'Your family has changed',
-    body: `A child's profile was deleted. You can restore it for ${RESTORE_PERIOD_DAYS} days.`,
+    body: `A child’s profile was deleted. You can restore it for ${RESTORE_PERIOD_DAYS} days.`,
   });
 }
 
