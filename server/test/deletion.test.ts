@@ -59,7 +59,7 @@ describe('a deletion request', () => {
 
   it.each([
     [TEST_PASSWORD, 'Request received'],
-    ['not-the-password', 'don&#39;t match'],
+    ['not-the-password', 'don’t match'],
   ])('is answered on the web page, for the password %s, with "%s"', async (password, text) => {
     const { email } = await createAccount(server.url);
     const response = await fetch(`${server.url}/delete-account`, {

@@ -38,7 +38,7 @@ export const sendEmailLinkJob: Job<{ accountId: string; purpose: Purpose }> = {
     await mailer.send({
       to: account.email,
       subject,
-      text: `${introduction}\n\n${url}\n\nIf this wasn't you, ignore this e-mail and don't open the link.\n`,
+      text: `${introduction}\n\n${url}\n\nIf this wasn’t you, ignore this e-mail and don’t open the link.\n`,
     });
   },
 };

@@ -11,7 +11,7 @@ import { authenticateAccount } from '../accounts/service.js';
 import { PURGE_DELAY_DAYS, requestDeletion } from './requestDeletion.js';
 
 const errorTexts: Record<string, string> = {
-  wrong_credentials: "That e-mail and password don't match.",
+  wrong_credentials: 'That e-mail and password don’t match.',
   rate_limited: 'Too many tries. Wait a few minutes, then try again.',
 };
 
@@ -23,7 +23,7 @@ function renderForm(contactEmail: string, email = '', errorText = ''): string {
         photos, receipts and personal reminders. Your co-parent keeps the schedule and the expenses, which
         then show “Former co-parent”. If you are the only parent, the whole family is erased straight away.
       </p>
-      <p><strong>This can't be undone.</strong></p>
+      <p><strong>This can’t be undone.</strong></p>
       <form method="post" action="/delete-account">
         <label for="email">E-mail</label>
         <input id="email" name="email" type="email" autocomplete="username" value="${email}" required />

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays, format, parseISO } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { getOnlyRow } from '../../db/client.js';
@@ -28,7 +28,7 @@ export const sendPurgeNoticeJob: Job<{ parentId: string; purgeDate: string }> = 
     await mailer.send({
       to: row.accounts.email,
       subject: 'Some of your Twinporch records will be removed',
-      text: `A co-parent has asked for their data to be deleted. Their messages and photos will be removed on ${purgeDate}.\n\nIf you need a copy, open Twinporch and export your records before then.\n`,
+      text: `A co-parent has asked for their data to be deleted. Their messages and photos will be removed on ${format(parseISO(purgeDate), 'd MMMM yyyy')}.\n\nIf you need a copy, open Twinporch and export your records before then.\n`,
     });
   },
 };

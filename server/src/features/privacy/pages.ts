@@ -6,7 +6,7 @@ import { PURGE_DELAY_DAYS } from '../leaving/requestDeletion.js';
 
 function renderPolicy(contactEmail: string): Html {
   return html`<p>
-      Twinporch holds your family's records so that you can share them with each other, and for nothing else.
+      Twinporch holds your family’s records so that you can share them with each other, and for nothing else.
       There is also <a href="/privacy/children">a version for children</a>.
     </p>
     <h2>What we store</h2>
@@ -19,7 +19,7 @@ function renderPolicy(contactEmail: string): Html {
         What you and your co-parent enter: names, birth years, the schedule, events, reminders, messages,
         expenses, lists, routines and photos, with a history of changes.
       </li>
-      <li>Your children's daily moods and ticks.</li>
+      <li>Your children’s daily moods and ticks.</li>
       <li>
         For each record export, a fingerprint of the file with its creation time and date range, linked to
         nobody.
@@ -55,7 +55,7 @@ function renderPolicy(contactEmail: string): Html {
       </li>
     </ul>
     <p>
-      A deleted child's data is erased after ${RESTORE_PERIOD_DAYS} days. When the last parent goes, the whole
+      A deleted child’s data is erased after ${RESTORE_PERIOD_DAYS} days. When the last parent goes, the whole
       family is erased.
     </p>
     <h2>Questions</h2>
@@ -70,13 +70,13 @@ const childPolicy = html`<h2>🏠 What Twinporch knows</h2>
   <h2>👀 Who can see it</h2>
   <p>
     Both of your parents can see your ticks, your face for the day and any words you add. Your brothers and
-    sisters can't, and nobody outside your family can.
+    sisters can’t, and nobody outside your family can.
   </p>
   <h2>🙅 What it never does</h2>
   <p>
-    It doesn't know where you are. It has no adverts. It never gives anything about you to another company.
+    It doesn’t know where you are. It has no adverts. It never gives anything about you to another company.
   </p>
-  <h2>💛 It's up to you</h2>
+  <h2>💛 It’s up to you</h2>
   <p>
     You never have to pick a face or write anything. If something worries you, or you want something deleted,
     tell a grown-up you trust.
