@@ -57,3 +57,21 @@ test('wipes a device that the other parent unpairs', async ({ family, openPhone 
   await expect(miaPhone.getText(/no longer has access/)).toBeVisible();
   expect(await readStorage()).toBe('{}');
 });
+
+test("keeps a child's touch targets at 56 pt on a 320 pt phone", async ({ family, openPhone }) => {
+  await agreePattern(family, '2027-01-04');
+  await addPackingItems(family.alex, { childId: family.miaId, date: '2027-01-11' }, ['Bunny']);
+  const phone = await openPhone(family.alex, { viewport: { width: 320, height: 640 } });
+  await enterChildMode(phone);
+
+  const smallControlLabels = await phone
+    .getByRole('button')
+    .or(phone.getByRole('checkbox'))
+    .evaluateAll((controls: HTMLElement[]) =>
+      controls
+        .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 56)
+        .map((control) => control.ariaLabel),
+    );
+
+  expect(smallControlLabels).toEqual([]);
+});

@@ -18,6 +18,13 @@ export function getHomeName(people: People, parentId: string): string {
   return `${people.getParent(parentId).nameForChildren}’s`;
 }
 
+/** One word for a narrow column: the first that the other parent's name lacks, such as "Jo" for "Mama Jo" beside "Mama Kim". */
+export function getShortName(people: People, parentId: string): string {
+  const name = people.getParent(parentId).nameForChildren;
+  const otherWords = people.getOtherParent(parentId).nameForChildren.split(' ');
+  return name.split(' ').find((word) => !otherWords.includes(word)) ?? name;
+}
+
 /** "today", "in 3 sleeps"; for an older child "tomorrow", "in 3 days". */
 export function formatSleeps(sleepCount: number, isOlder: boolean): string {
   if (sleepCount === 0) return 'today';

@@ -17,7 +17,10 @@ interface ChildFrameProps {
   children: ReactNode;
 }
 
-/** The page of every child screen. It replaces `Screen`, whose notices can show what a parent typed. */
+/**
+ * The page of every child screen. It replaces `Screen`, whose notices can show what a parent typed.
+ * The header does not scroll, so its text grows less than the content's.
+ */
 export function ChildFrame({ title, subtitle, leading, children }: ChildFrameProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -33,7 +36,7 @@ export function ChildFrame({ title, subtitle, leading, children }: ChildFramePro
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="subhead" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            <AppText variant="subhead" color="textSecondary" maxFontSizeMultiplier={1.5}>
               {subtitle}
             </AppText>
           ) : null}
@@ -43,7 +46,7 @@ export function ChildFrame({ title, subtitle, leading, children }: ChildFramePro
       {!isOnline && (
         <Row aria-live="polite" gap="sm" style={styles.offline}>
           <Icon name="cloud-offline-outline" size={18} />
-          <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1.5}>
+          <AppText variant="label" color="textSecondary">
             No internet. Your ticks are saved for later.
           </AppText>
         </Row>

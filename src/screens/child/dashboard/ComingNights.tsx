@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { House } from '../../../components/House';
 import { Icon } from '../../../components/Icon';
 import { createRange, getDayOfMonth, listDates, type CalendarDate } from '../../../domain/calendarDate';
-import { getHomeName } from '../../../domain/child/childText';
+import { getHomeName, getShortName } from '../../../domain/child/childText';
 import { getCustodyOwner } from '../../../domain/custody/getCustodyOwner';
 import { getHandover } from '../../../domain/custody/handovers';
 import { usePeople, useSchedule } from '../../../hooks/useFamily';
@@ -13,7 +13,11 @@ import { createThemedStyles, getParentTint, radii, spacing, useColors } from '..
 import { useChildViewer } from '../childContext';
 import { ChildCard, ChildCardTitle } from './ChildCard';
 
-const HOUSE_SIZE = 36;
+const HOUSE_SIZE = 34;
+
+// A week fits on one row up to 120 % text. Larger text gets wider columns.
+const weekLayout = { width: '14.28%', maxFontScale: 1.2 } as const;
+const largeTextLayout = { width: '25%', maxFontScale: 2 } as const;
 
 function Night({ date, isTonight }: { date: CalendarDate; isTonight: boolean }): ReactElement {
   const styles = useStyles();
@@ -22,8 +26,11 @@ function Night({ date, isTonight }: { date: CalendarDate; isTonight: boolean }):
   const schedule = useSchedule();
   const formatter = useFormatter();
   const { child, isOlder } = useChildViewer();
+  const { width, maxFontScale } =
+    useWindowDimensions().fontScale > weekLayout.maxFontScale ? largeTextLayout : weekLayout;
   const parentId = getCustodyOwner(schedule, child.id, date);
   const parent = parentId ? people.getParent(parentId) : undefined;
+  const shortName = parent && getShortName(people, parent.id);
   const handover = isOlder ? getHandover(schedule, child.id, date) : null;
   const label = [
     formatter.formatDate(date, isOlder ? 'full' : 'weekday'),
@@ -33,13 +40,13 @@ function Night({ date, isTonight }: { date: CalendarDate; isTonight: boolean }):
   const tonightName = date === formatter.today ? 'Today' : 'Now';
   const textProps = {
     numberOfLines: 1,
-    maxFontSizeMultiplier: 1.2,
+    maxFontSizeMultiplier: maxFontScale,
     adjustsFontSizeToFit: true,
     minimumFontScale: 0.8,
   };
 
   return (
-    <View accessible role="img" aria-label={label.filter(Boolean).join(', ')} style={styles.night}>
+    <View accessible role="img" aria-label={label.filter(Boolean).join(', ')} style={{ width }}>
       <View style={[styles.nightContent, isTonight && !isOlder && styles.tonight]}>
         <AppText variant={isOlder ? 'captionStrong' : 'detailStrong'} {...textProps}>
           {isTonight ? tonightName : formatter.formatDate(date, 'weekdayShort')}
@@ -56,19 +63,19 @@ function Night({ date, isTonight }: { date: CalendarDate; isTonight: boolean }):
               {getDayOfMonth(date)}
             </AppText>
             <AppText variant="caption" {...textProps}>
-              {parent?.nameForChildren ?? '–'}
+              {shortName ?? '–'}
             </AppText>
           </View>
         ) : (
           <>
             {parent ? <House size={HOUSE_SIZE} color={parent.color} /> : <Icon name="help" size={32} />}
-            <AppText variant="detail" color="textSecondary" {...textProps}>
-              {parent?.nameForChildren}
+            <AppText variant="caption" color="textSecondary" {...textProps}>
+              {shortName}
             </AppText>
           </>
         )}
         {handover && (
-          <AppText variant="marker" color="textSecondary" isCentered maxFontSizeMultiplier={1.2}>
+          <AppText variant="marker" color="textSecondary" isCentered maxFontSizeMultiplier={maxFontScale}>
             {formatter.formatTime(handover.time)}
           </AppText>
         )}
@@ -101,9 +108,8 @@ export function ComingNights({ nightDate }: { nightDate: CalendarDate }): ReactE
 const useStyles = createThemedStyles((colors) => ({
   weekCard: { paddingVertical: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
-  night: { width: '14.28%' },
   nightContent: { alignItems: 'center', gap: 2, paddingVertical: spacing.xs, borderRadius: radii.control },
-  tonight: { backgroundColor: colors.tones.warning.surface },
+  tonight: { backgroundColor: colors.isDark ? colors.selected : colors.tones.warning.surface },
   dateTile: {
     alignSelf: 'stretch',
     alignItems: 'center',

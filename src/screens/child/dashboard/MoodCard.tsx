@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Emoji } from '../../../components/Emoji';
 import { Row } from '../../../components/Layout';
@@ -33,15 +34,12 @@ function MoodPrompt({ onChoose }: { onChoose(face: MoodFace): void }): ReactElem
       <ChildCardTitle title={QUESTION} detail={readersText}>
         <ReadAloudButton label="Read the question aloud" text={`${QUESTION} Tap a face. ${readersText}`} />
       </ChildCardTitle>
-      <Row gap="xs" style={styles.faces}>
+      <Row gap="none" style={styles.faces}>
         {moodFaces.map((face) => (
-          <Touchable
-            key={face.mood}
-            label={face.name}
-            onPress={() => onChoose(face)}
-            style={[styles.face, isOlder && styles.calmFace]}
-          >
-            <Emoji symbol={face.emoji} size={isOlder ? 28 : 38} />
+          <Touchable key={face.mood} label={face.name} onPress={() => onChoose(face)} style={styles.target}>
+            <View style={[styles.face, isOlder && styles.calmFace]}>
+              <Emoji symbol={face.emoji} size={isOlder ? 28 : 38} />
+            </View>
           </Touchable>
         ))}
       </Row>
@@ -79,9 +77,15 @@ export function MoodCard(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  faces: { marginTop: spacing.xs, marginHorizontal: -spacing.xs },
+  // On a narrow phone the row reaches into the card's padding, so that each face keeps a child's touch target.
+  faces: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: moodFaces.length * touchTarget.child,
+    marginTop: spacing.xs,
+  },
+  target: { flex: 1, paddingHorizontal: 3 },
   face: {
-    flex: 1,
     minHeight: touchTarget.child + spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',

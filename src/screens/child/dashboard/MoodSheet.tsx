@@ -16,8 +16,8 @@ import { useFormatter } from '../../../hooks/useFamilyTime';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { playHaptic } from '../../../services/haptics';
 import { createMood } from '../../../store/childMode/moodMutations';
-import { touchTarget } from '../../../theme';
 import { useChildViewer } from '../childContext';
+import { ChildTarget } from '../ChildTarget';
 
 interface MoodSheetProps {
   /** The sheet is closed without one. */
@@ -60,7 +60,7 @@ export function MoodSheet({ face, onClose }: MoodSheetProps): ReactElement | nul
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
-      <Column style={styles.button}>
+      <ChildTarget>
         <SubmitButton
           control={form.control}
           title="Yes, that’s how I feel"
@@ -68,8 +68,8 @@ export function MoodSheet({ face, onClose }: MoodSheetProps): ReactElement | nul
           isFlexible
           onPress={send}
         />
-      </Column>
-      <Column style={styles.button}>
+      </ChildTarget>
+      <ChildTarget>
         <Button
           title="Pick another face"
           icon="arrow-undo"
@@ -77,12 +77,9 @@ export function MoodSheet({ face, onClose }: MoodSheetProps): ReactElement | nul
           isFlexible
           onPress={onClose}
         />
-      </Column>
+      </ChildTarget>
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({
-  face: { alignItems: 'center' },
-  button: { minHeight: touchTarget.child },
-});
+const styles = StyleSheet.create({ face: { alignItems: 'center' } });

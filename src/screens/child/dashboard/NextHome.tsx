@@ -40,25 +40,29 @@ export function NextHome({ handover, sleepCount }: { handover: Handover; sleepCo
   return (
     <Row style={styles.strip}>
       <House size={isOlder ? 36 : 46} color={people.getParent(handover.toParentId).color} />
-      <Column gap="none" isFlexible accessible>
-        <AppText variant={isOlder ? 'subhead' : 'body'} color="onDarkSecondary" maxFontSizeMultiplier={1.5}>
-          {getHomeName(people, handover.toParentId)} house
-        </AppText>
-        <AppText variant={isOlder ? 'section' : 'heading'} color="onDark" maxFontSizeMultiplier={1.5}>
-          {formatSleeps(sleepCount, isOlder)}
-        </AppText>
-        {isOlder && (
-          <AppText variant="subhead" color="onDark">
-            {[timeText, handover.location].filter(Boolean).join(' · ')}
+      <Row gap="sm" isFlexible isWrapping style={styles.countdown}>
+        <Column gap="none" accessible style={styles.text}>
+          <AppText variant={isOlder ? 'subhead' : 'body'} color="onDarkSecondary">
+            {getHomeName(people, handover.toParentId)} house
           </AppText>
-        )}
-      </Column>
-      {!isOlder && <Moons sleepCount={sleepCount} />}
+          <AppText variant={isOlder ? 'section' : 'heading'} color="onDark">
+            {formatSleeps(sleepCount, isOlder)}
+          </AppText>
+          {isOlder && (
+            <AppText variant="subhead" color="onDark">
+              {[timeText, handover.location].filter(Boolean).join(' · ')}
+            </AppText>
+          )}
+        </Column>
+        {!isOlder && <Moons sleepCount={sleepCount} />}
+      </Row>
     </Row>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg, backgroundColor: colors.navy },
-  moons: { maxWidth: '38%', justifyContent: 'flex-end' },
+  countdown: { justifyContent: 'space-between' },
+  text: { flexShrink: 1 },
+  moons: { flexShrink: 1 },
 }));

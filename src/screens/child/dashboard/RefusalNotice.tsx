@@ -5,6 +5,7 @@ import { getErrorText } from '../../../domain/wording/errorText';
 import { useFamilyScope, useSyncState } from '../../../hooks/useFamily';
 import type { Mutation } from '../../../sync/mutation';
 import { useChildViewer } from '../childContext';
+import { ChildTarget } from '../ChildTarget';
 
 const CHILD_OPERATION_IDS = ['setItemPacked', 'setStepDone', 'createMood'];
 
@@ -32,7 +33,14 @@ export function RefusalNotice(): ReactElement | null {
   if (!refusal) return null;
   return (
     <Notice tone="info" text={describeRefusal(refusal)}>
-      <Button title="Got it" variant="card" onPress={() => void mutations.dismissRefusal(refusal.id)} />
+      <ChildTarget>
+        <Button
+          title="Got it"
+          variant="card"
+          isFlexible
+          onPress={() => void mutations.dismissRefusal(refusal.id)}
+        />
+      </ChildTarget>
     </Notice>
   );
 }

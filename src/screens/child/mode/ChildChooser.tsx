@@ -8,6 +8,7 @@ import { TileGrid } from '../../../components/Tile';
 import { Touchable } from '../../../components/Touchable';
 import { useChildMode } from '../../../hooks/useChildMode';
 import { createThemedStyles, radii, spacing } from '../../../theme';
+import { ChildTarget } from '../ChildTarget';
 import { GuardedPinPad } from './GuardedPinPad';
 
 /** Picks one of `choices`, and enters child mode with that child's PIN. */
@@ -27,7 +28,14 @@ export function ChildChooser({ choices }: { choices: Child[] }): ReactElement {
           onSubmit={(pin) => childMode.enter(child, pin)}
         />
         {choices.length > 1 && (
-          <Button title="Choose someone else" variant="text" onPress={() => setChildId(undefined)} />
+          <ChildTarget>
+            <Button
+              title="Choose someone else"
+              variant="text"
+              isFlexible
+              onPress={() => setChildId(undefined)}
+            />
+          </ChildTarget>
         )}
       </Column>
     );

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { PinPad } from '../../../components/PinPad';
 import { countTriesLeft, getLockoutRemainingMs, type PinKind } from '../../../domain/child/pinLockout';
+import { MINUTE_MS } from '../../../domain/durations';
 import { formatCount } from '../../../domain/text';
 import { getErrorText } from '../../../domain/wording/errorText';
 import { useChildModeState } from '../../../hooks/useChildMode';
@@ -42,7 +43,7 @@ export function GuardedPinPad({ kind, prompt, onSubmit }: GuardedPinPadProps): R
 
   function getFailureText(): string | undefined {
     if (isLocked)
-      return `Too many tries. Try again in ${formatCount(Math.ceil(remainingMs / 60_000), 'minute')}.`;
+      return `Too many tries. Try again in ${formatCount(Math.ceil(remainingMs / MINUTE_MS), 'minute')}.`;
     if (failure === 'wrong_pin')
       return `That’s not it. ${formatCount(countTriesLeft(attempts), 'try', 'tries')} left.`;
     return failure && getErrorText(failure);
