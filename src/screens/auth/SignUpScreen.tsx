@@ -1,7 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Linking } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -35,6 +37,12 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthParamLis
       <AppText variant="detail" color="textSecondary" isCentered>
         Your co-parent never sees your e-mail address, and we share nothing with third parties.
       </AppText>
+      <Button
+        title="Privacy policy"
+        variant="text"
+        icon="shield-checkmark-outline"
+        onPress={() => void Linking.openURL(api.getSource('showPrivacyPage').uri)}
+      />
     </Screen>
   );
 }

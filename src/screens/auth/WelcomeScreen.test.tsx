@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { alexIdentity, fill, press, renderApp } from '../../../test/renderApp';
 
 async function signIn(responder) {
@@ -54,4 +55,12 @@ it('keeps what was typed when sign-up is refused', async () => {
     'This e-mail already has an account. Sign in instead.',
   );
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('alex@example.com');
+});
+
+it('opens the privacy policy before sign-up', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ identity: null });
+  await press('Create an account');
+  await press('Privacy policy');
+  expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/\/privacy$/));
 });
