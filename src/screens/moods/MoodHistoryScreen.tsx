@@ -11,6 +11,7 @@ import { getMoodFace } from '../../domain/child/moods';
 import { sortBy } from '../../domain/collections';
 import { useRecords } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
+import type { ScreenProps } from '../../navigation/types';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
 import { PerChildScreen } from '../child/PerChildScreen';
 import { MoodGrid } from './MoodGrid';
@@ -62,11 +63,12 @@ function ChildMoods({ child }: { child: Child }): ReactElement {
   );
 }
 
-export function MoodHistoryScreen(): ReactElement {
+export function MoodHistoryScreen({ route }: ScreenProps<'MoodHistory'>): ReactElement {
   return (
     <PerChildScreen
       title="Mood history"
       subtitle={`The last ${HISTORY_DAY_COUNT} days`}
+      initialChildId={route.params?.childId}
       renderContent={(child) => <ChildMoods child={child} />}
     />
   );

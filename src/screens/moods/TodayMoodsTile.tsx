@@ -14,7 +14,7 @@ export function TodayMoodsTile(): ReactElement {
   const { today } = useFormatter();
   const checkins = usePeople().children.flatMap(({ id, name, avatar }) => {
     const checkin = findMood(moods, id, today);
-    return checkin ? [{ name, avatar, face: getMoodFace(checkin.mood) }] : [];
+    return checkin ? [{ id, name, avatar, face: getMoodFace(checkin.mood) }] : [];
   });
   const hasRoomForNames = checkins.map(({ name }) => name).join('').length <= MAX_NAMES_LENGTH;
   const title = checkins
@@ -27,7 +27,7 @@ export function TodayMoodsTile(): ReactElement {
       title={title || NO_CHECKIN_TEXT}
       detail="Today’s moods"
       label={`Today’s moods: ${checkins.map(({ name, face }) => `${name} ${face.name}`).join(', ') || NO_CHECKIN_TEXT}`}
-      onPress={() => navigation.navigate('MoodHistory')}
+      onPress={() => navigation.navigate('MoodHistory', { childId: checkins[0]?.id })}
     />
   );
 }

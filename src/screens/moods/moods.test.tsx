@@ -29,6 +29,11 @@ it("shows the chosen child's notes", async () => {
   expect(screen.getAllByText(/Sticker|Match day/).map(({ props }) => props.children)).toEqual(['Match day']);
 });
 
+it('opens from Home on the child who checked in', async () => {
+  await openHistory([buildMood({ childId: 'leo' })]);
+  expect(screen.getByRole('radio', { name: 'Leo' })).toBeChecked();
+});
+
 it('leads to child mode when there are no check-ins', async () => {
   await openHistory([]);
   await press('Open child mode');
