@@ -87,21 +87,26 @@ export const childScenes: Scene[] = [
     async run({ server, phone, capture }) {
       const parent = await createSoleParent(server.url, undefined, {
         nameForChildren: 'Grandma Josephine',
+        coParentNameForChildren: 'Papa',
         color: '#2F7D32',
       });
       const childId = await addChild(parent, { name: 'Maximiliana-Charlotte' });
       await parent.api.create(
         '/patterns',
-        buildPattern(parent, [childId], '2027-01-09', 'A'.repeat(12) + 'B'.repeat(16)),
-      );
-      await pairChildPhone(phone, parent, childId);
-      await capture('first-night');
-      await parent.api.create(
-        '/patterns',
         buildPattern(parent, [childId], '2027-01-08', 'A'.repeat(12) + 'B'.repeat(16)),
       );
-      await phone.getText('in 11 sleeps').waitFor();
+      await pairChildPhone(phone, parent, childId);
       await capture('dashboard');
+    },
+  },
+  {
+    name: 'child-deleted',
+    user: 'newFamily',
+    async run({ phone, family, capture }) {
+      await enterChildMode(phone, 'Mia');
+      await family.sam.api.call('DELETE', `/children/${family.miaId}`);
+      await phone.getText('Please give the phone to a grown-up.').waitFor();
+      await capture('waiting');
     },
   },
   {

@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '../../server/dev/factories';
 import type { Scene } from './scene';
 
 export const settingsScenes: Scene[] = [
@@ -25,6 +26,23 @@ export const settingsScenes: Scene[] = [
       await phone.setOffline(true);
       await phone.press('Signed-in devices');
       await capture('devices-error');
+    },
+  },
+  {
+    name: 'family-changes',
+    user: 'newFamily',
+    async run({ phone, family: { sam, leoId }, capture }) {
+      await sam.api.call('DELETE', `/children/${leoId}`);
+      await sam.api.call('POST', '/family/timezone', { timezone: 'Europe/Paris' });
+      await phone.getButton('Accept the time zone').waitFor();
+      await capture('notices');
+      await sam.api.call('POST', '/deletion-requests', { password: TEST_PASSWORD });
+      await phone.getButton('Save a copy first').waitFor();
+      await phone.openTab('Family');
+      await phone.getButton(/^Invite co-parent/).evaluate((row) => row.scrollIntoView());
+      await capture('parents');
+      await phone.press(/^Sam \(left\)/);
+      await capture('co-parent-name');
     },
   },
   {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { ApiClient } from '../dev/apiClient.js';
-import { createFamily, createSoleParent, TEST_PASSWORD } from '../dev/factories.js';
+import { addCoParent, createFamily, createSoleParent, TEST_PASSWORD } from '../dev/factories.js';
 import { setUpServer } from './support/testServer.js';
 
 const server = setUpServer();
@@ -24,6 +24,47 @@ describe('PATCH /parents/:id', () => {
     const alex = await createSoleParent(server.url);
     await alex.api.call('PATCH', `/parents/${alex.id}`, { nameForChildren: ' ' });
     expect((await alex.api.call('GET', `/parents/${alex.id}`)).nameForChildren).toBe('Alex');
+  });
+});
+
+describe("the co-parent's nameForChildren", () => {
+  const getName = async (parent, id) => (await parent.api.call('GET', `/parents/${id}`)).nameForChildren;
+
+  it('is set with the family', async () => {
+    const alex = await createSoleParent(server.url, undefined, { coParentNameForChildren: 'Papa' });
+    expect(await getName(alex, alex.coParentId)).toBe('Papa');
+  });
+
+  it('can be changed before the co-parent joins', async () => {
+    const alex = await createSoleParent(server.url);
+    await alex.api.call('PATCH', `/parents/${alex.coParentId}`, { nameForChildren: 'Papa' });
+    expect(await getName(alex, alex.coParentId)).toBe('Papa');
+  });
+
+  it('is the only field of the placeholder that can be changed', async () => {
+    const alex = await createSoleParent(server.url);
+    const changes = { nameForChildren: 'Papa', displayName: 'Someone' };
+    expect((await alex.api.request('PATCH', `/parents/${alex.coParentId}`, changes)).status).toBe(403);
+  });
+
+  it("is replaced by the joiner's own choice", async () => {
+    const alex = await createSoleParent(server.url, undefined, { coParentNameForChildren: 'Papa' });
+    const sam = await addCoParent(alex);
+    expect(await getName(alex, sam.id)).toBe('Dad');
+  });
+
+  it('cannot be changed while the co-parent is a member', async () => {
+    const { alex, sam } = await createFamily(server.url);
+    expect((await alex.api.request('PATCH', `/parents/${sam.id}`, { nameForChildren: 'Papa' })).status).toBe(
+      403,
+    );
+  });
+
+  it('can be changed after the co-parent has left', async () => {
+    const { alex, sam } = await createFamily(server.url);
+    await sam.api.call('POST', '/family/leave');
+    await alex.api.call('PATCH', `/parents/${sam.id}`, { nameForChildren: 'Papa' });
+    expect(await getName(alex, sam.id)).toBe('Papa');
   });
 });
 

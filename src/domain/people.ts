@@ -67,6 +67,11 @@ export class People {
     return this.coParent.status === 'active';
   }
 
+  /** The children would read one of the server's stand-in names: "Co-parent" or "Former co-parent". */
+  get isCoParentUnnamed(): boolean {
+    return !this.hasCoParent && /co-parent$/i.test(this.coParent.nameForChildren);
+  }
+
   get childIds(): string[] {
     return this.children.map((child) => child.id);
   }

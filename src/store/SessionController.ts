@@ -70,6 +70,10 @@ export class SessionController {
     });
   }
 
+  finishSetup(): void {
+    this.store.setState({ isSettingUp: false });
+  }
+
   /** Wipes the device even when the server cannot be reached. */
   async signOut(noticeCode: string | null = null): Promise<void> {
     const { credentials } = this.store.getState();

@@ -7,7 +7,8 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { useFamilyScope, usePeople, useRecord } from '../../hooks/useFamily';
 import type { ScreenProps } from '../../navigation/types';
 import { archiveChild } from '../../store/childMutations';
-import { ChildFields, useChildForm } from './ChildFields';
+import { ChildFields } from './ChildFields';
+import { useChildForm } from './useChildForm';
 
 export function ChildEditorScreen({ route }: ScreenProps<'ChildEditor'>): ReactElement {
   const { engine } = useFamilyScope();

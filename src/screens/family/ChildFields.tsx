@@ -1,84 +1,12 @@
 import type { ReactElement } from 'react';
-import { Controller, useForm, type UseFormReturn } from 'react-hook-form';
+import { Controller, type UseFormReturn } from 'react-hook-form';
 import { fieldLimits } from '../../api/generated/fieldLimits';
-import type { Child } from '../../api/types';
 import { EmojiPicker } from '../../components/form/EmojiPicker';
 import { FormTextField } from '../../components/form/FormTextField';
 import { getYear } from '../../domain/calendarDate';
-import { getChangedFields } from '../../domain/collections';
 import { validateBirthYear, validatePin } from '../../domain/validation';
-import { useFamilyScope, usePeople } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
-import { useSubmit } from '../../hooks/useSubmit';
-import { createPinHash } from '../../services/pinHash';
-import { createChild, updateChild } from '../../store/childMutations';
-
-export const MAX_CHILD_COUNT = fieldLimits.proposePattern.childIds.maxItems;
-
-const avatarNames = {
-  '🦊': 'Fox',
-  '🐻': 'Bear',
-  '🐼': 'Panda',
-  '🦁': 'Lion',
-  '🐰': 'Rabbit',
-  '🦄': 'Unicorn',
-  '🐸': 'Frog',
-  '🐙': 'Octopus',
-  '🦖': 'Dinosaur',
-  '🚀': 'Rocket',
-  '⚽': 'Football',
-  '🎸': 'Guitar',
-};
-
-interface ChildValues {
-  name: string;
-  birthYear: string;
-  avatar: string;
-  pin: string;
-}
-
-/** Adds a child, or edits `child`. */
-export function useChildForm(
-  child: Child | undefined,
-  onSaved?: () => void,
-): { form: UseFormReturn<ChildValues>; save(): Promise<void> } {
-  const { engine, services } = useFamilyScope();
-  const { children } = usePeople();
-  const unusedAvatar = Object.keys(avatarNames).find(
-    (avatar) => !children.some((sibling) => sibling.avatar === avatar),
-  );
-  const form = useForm<ChildValues>({
-    defaultValues: {
-      name: child?.name ?? '',
-      birthYear: String(child?.birthYear ?? ''),
-      avatar: child?.avatar ?? unusedAvatar,
-      pin: '',
-    },
-  });
-  const toProfile = ({ name = '', birthYear, avatar = '' }: Partial<ChildValues> = {}): Pick<
-    Child,
-    'name' | 'birthYear' | 'avatar'
-  > => ({ name: name.trim(), birthYear: Number(birthYear), avatar });
-
-  const save = useSubmit(form, async (values) => {
-    if (child) {
-      // Compared with the form's initial values, so that a field which the other parent changed meanwhile is left alone.
-      const changes = {
-        ...getChangedFields(toProfile(form.formState.defaultValues), toProfile(values)),
-        ...(values.pin && { pinHash: await createPinHash(values.pin) }),
-      };
-      if (Object.keys(changes).length > 0) await updateChild(engine, child, changes);
-    } else {
-      await createChild(engine, {
-        ...toProfile(values),
-        id: services.createId(),
-        pinHash: await createPinHash(values.pin),
-      });
-    }
-    onSaved?.();
-  });
-  return { form, save };
-}
+import { avatarNames, type ChildValues } from './useChildForm';
 
 export function ChildFields({
   form,

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { periods } from '../../api/generated/periods';
 import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { SyncBadge } from '../../components/SyncBadge';
 import { addDays } from '../../domain/calendarDate';
 import { toWallTime } from '../../domain/familyTime';
 import { useFamilyScope, usePeople } from '../../hooks/useFamily';
@@ -11,7 +10,7 @@ import { useFormatter } from '../../hooks/useFamilyTime';
 import { restoreChild } from '../../store/childMutations';
 
 /** The children who can still be restored. With `isByCoParentOnly`, it tells a parent what the other one did. */
-export function DeletedChildren({ isByCoParentOnly }: { isByCoParentOnly?: boolean }): ReactElement | null {
+export function DeletedChildren({ isByCoParentOnly }: { isByCoParentOnly?: boolean }): ReactElement {
   const { engine } = useFamilyScope();
   const people = usePeople();
   const formatter = useFormatter();
@@ -26,28 +25,24 @@ export function DeletedChildren({ isByCoParentOnly }: { isByCoParentOnly?: boole
       ? []
       : [{ child, deleter, lastDate }];
   });
-  if (entries.length === 0) return null;
 
   return (
-    <RowGroup>
+    <>
       {entries.map(({ child, deleter, lastDate }) => (
-        <ListRow
+        <Notice
           key={child.id}
-          recordId={child.id}
-          leading={<IconTile emoji={child.avatar} />}
-          title={`${deleter.label} deleted ${child.name}`}
-          detail={`Can be restored until ${formatter.formatDate(lastDate, 'dayMonth')}`}
-          trailing={
-            <Button
-              title="Restore"
-              label={`Restore ${child.name}`}
-              variant="secondary"
-              isCompact
-              onPress={() => void restoreChild(engine, child)}
-            />
-          }
-        />
+          tone="warning"
+          text={`${deleter.label} deleted ${child.name}. The profile can be restored until ${formatter.formatDate(lastDate)}.`}
+        >
+          <SyncBadge recordId={child.id} />
+          <Button
+            title={`Restore ${child.name}`}
+            variant="card"
+            isCompact
+            onPress={() => void restoreChild(engine, child)}
+          />
+        </Notice>
       ))}
-    </RowGroup>
+    </>
   );
 }

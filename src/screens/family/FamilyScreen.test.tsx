@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { PARENT_PIN, renderChildChooser } from '../../../test/childSteps';
 import { buildFamilyRecords, buildRecord, NOW } from '../../../test/factories';
 import { fill, press, renderApp } from '../../../test/renderApp';
 
@@ -60,7 +61,48 @@ it('tells a parent on Home that the other one deleted a child', async () => {
   await renderApp({
     records: { children: [{ ...children[0], archivedAt: NOW, archivedBy: 'B' }, children[1]] },
   });
-  expect(screen.getByText('Sam deleted Mia')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Sam deleted Mia\. The profile can be restored until Sunday,? 7 February/),
+  ).toBeOnTheScreen();
+});
+
+describe('before the co-parent joins', () => {
+  const placeholder = {
+    ...parents[1],
+    status: 'placeholder',
+    displayName: 'Co-parent',
+    nameForChildren: 'Co-parent',
+  };
+
+  it('saves what the children call them', async () => {
+    const { findRequest } = await openFamily({ records: { parents: [parents[0], placeholder] } });
+    await press(/^Co-parent \(not joined yet\)/);
+    await fill('What the children call your co-parent', 'Papa');
+    await press('Save');
+    expect(findRequest('PATCH /parents/B').body.nameForChildren).toBe('Papa');
+  });
+
+  it("asks for the children's word on entering child mode", async () => {
+    await renderChildChooser({ records: { parents: [parents[0], placeholder] } });
+    expect(screen.getByText('The children will read “Co-parent’s house”.')).toBeOnTheScreen();
+  });
+
+  it("does not ask once the children's word is known", async () => {
+    await renderChildChooser({
+      records: { parents: [parents[0], { ...placeholder, nameForChildren: 'Papa' }] },
+    });
+    expect(screen.queryByText(/^The children will read/)).toBeNull();
+  });
+});
+
+it("refuses this phone's parent PIN as a child's PIN", async () => {
+  await renderChildChooser();
+  await press('Close');
+  await press('Family', 'tab');
+  await press(/^Mia, Born/);
+  await fill('New PIN (optional)', PARENT_PIN);
+  await press('Save');
+  expect(screen.getByText('That’s your parent PIN. Choose another.')).toBeOnTheScreen();
 });
 
 it('shares the invite code', async () => {

@@ -1,8 +1,4 @@
 import type { ReactElement } from 'react';
-import { RowGroup } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { ParentAvatar } from '../../components/ParentAvatar';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -16,16 +12,17 @@ import { PackingHubTile } from '../packing/PackingHubTile';
 import { PhotosHubTile } from '../photos/PhotosHubTile';
 import { RemindersHubTile } from '../reminders/RemindersHubTile';
 import { RoutinesHubTile } from '../routines/RoutinesHubTile';
-import { MAX_CHILD_COUNT } from './ChildFields';
+import { ChildRows } from './ChildRows';
 import { DeletedChildren } from './DeletedChildren';
-import { InviteRow } from './InviteRow';
 import { NoChildrenState } from './NoChildrenState';
+import { ParentRows } from './ParentRows';
 import { UndoJoinCard } from './UndoJoinCard';
+import { MAX_CHILD_COUNT } from './useChildForm';
 
 export function FamilyScreen(): ReactElement {
   const navigation = useParentNavigation();
   const family = useFamily();
-  const { children, parents, hasCoParent } = usePeople();
+  const { children } = usePeople();
   const addAction = { title: 'Add a child', onPress: () => navigation.navigate('ChildEditor') };
 
   return (
@@ -49,18 +46,7 @@ export function FamilyScreen(): ReactElement {
       {children.length === 0 ? (
         <NoChildrenState />
       ) : (
-        <RowGroup>
-          {children.map(({ id, name, avatar, birthYear }) => (
-            <ListRow
-              key={id}
-              recordId={id}
-              leading={<IconTile emoji={avatar} tone="warning" />}
-              title={name}
-              detail={`Born ${birthYear}`}
-              onPress={() => navigation.navigate('ChildEditor', { childId: id })}
-            />
-          ))}
-        </RowGroup>
+        <ChildRows onPress={({ id }) => navigation.navigate('ChildEditor', { childId: id })} />
       )}
       <DeletedChildren />
       <TileGrid>
@@ -72,19 +58,7 @@ export function FamilyScreen(): ReactElement {
         <DevicesHubTile />
       </TileGrid>
       <SectionHeader title="Parents" />
-      <RowGroup>
-        {parents
-          .filter(({ status }) => status === 'active')
-          .map((parent) => (
-            <ListRow
-              key={parent.id}
-              leading={<ParentAvatar parent={parent} />}
-              title={parent.isMe ? `${parent.displayName} (you)` : parent.displayName}
-              detail={`“${parent.nameForChildren}’s house” to the children`}
-            />
-          ))}
-        {!hasCoParent && <InviteRow />}
-      </RowGroup>
+      <ParentRows />
       <UndoJoinCard />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { SkeletonRows } from '../../components/Skeleton';
+import { describeInstant } from '../../domain/wording/instantText';
 import { useAction } from '../../hooks/useAction';
 import { useFamily, useFamilyScope, usePeople } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
@@ -26,7 +27,7 @@ function InviteCode(): ReactElement {
   const { data: invite, errorText, reload } = useRequest(loadInvite);
   const share = useAction((code: string) =>
     services.shareText(
-      `Join ${family.name} on Twinporch. Create an account, choose "Join with an invite code" and enter ${code}.`,
+      `Join ${family.name} on Twinporch. Create an account, choose “Join with an invite code” and enter ${code}.`,
     ),
   );
 
@@ -52,7 +53,7 @@ function InviteCode(): ReactElement {
         ))}
       </View>
       <AppText variant="detail" color="textSecondary" isCentered>
-        Works once, for 48 hours. Expires: {formatter.formatInstant(invite.expiresAt)}.
+        It works once, for 48 hours.{'\n'}Expires at {describeInstant(invite.expiresAt, formatter)}.
       </AppText>
       <Notice text={share.errorText} />
       <Button title="Share code" icon="share-outline" onPress={() => share.run(invite.code)} />

@@ -61,7 +61,7 @@ export function JoinFamilyScreen(): ReactElement {
       </FormProvider>
       <SubmitButton control={form.control} title="Join family" onPress={confirmOrJoin} />
       <AppText variant="detail" color="textSecondary" isCentered>
-        You’ll be given a calendar colour that differs from your co-parent’s.
+        You’ll get a calendar colour of your own.
       </AppText>
       <ConfirmSheet
         isVisible={isConfirming}

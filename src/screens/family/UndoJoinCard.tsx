@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
 import { HOUR_MS } from '../../domain/durations';
+import { describeInstant } from '../../domain/wording/instantText';
 import { useFamilyScope, usePeople } from '../../hooks/useFamily';
 import { useFormatter, useNow } from '../../hooks/useFamilyTime';
 
@@ -23,7 +24,7 @@ export function UndoJoinCard(): ReactElement | null {
   return (
     <Notice
       tone="info"
-      text={`${coParent.displayName} joined with your code. If that’s the wrong person, you can undo it until: ${formatter.formatInstant(deadline)}.`}
+      text={`${coParent.displayName} joined with your code. If that’s the wrong person, you can undo it until ${describeInstant(deadline, formatter)}.`}
     >
       <Button
         title="That isn’t my co-parent"

@@ -29,6 +29,7 @@ export function CreateFamilyScreen({
       name: '',
       displayName: '',
       nameForChildren: '',
+      coParentNameForChildren: '',
       color: parentColors[0],
       timezone: locale.timeZone,
     },
@@ -64,6 +65,17 @@ export function CreateFamilyScreen({
       <FormProvider {...form}>
         <ParentNameFields />
       </FormProvider>
+      <FormTextField
+        control={form.control}
+        name="coParentNameForChildren"
+        label="What they call your co-parent (optional)"
+        icon="happy-outline"
+        placeholder="Dad, Mum, Mama…"
+        hint="As in “Tonight you’re at Dad’s house”."
+        limits={fieldLimits.createFamily.coParentNameForChildren}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
       <Controller
         control={form.control}
         name="color"

@@ -1,106 +1,72 @@
-import { useState, type ReactElement } from 'react';
+import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
-import { SubmitButton } from '../../components/form/SubmitButton';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { usePeople } from '../../hooks/useFamily';
 import { useSessionController } from '../../hooks/useSession';
+import { NavigationRoot } from '../../navigation/NavigationRoot';
 import { PatternFields } from '../custody/pattern/PatternFields';
 import { usePatternForm } from '../custody/pattern/usePatternForm';
-import { ChildFields, MAX_CHILD_COUNT, useChildForm } from '../family/ChildFields';
 import { InviteCard } from '../family/InviteCard';
+import { ChildrenStep } from './ChildrenStep';
 import { StepHeader } from './StepHeader';
 
-interface StepProps {
-  onDone(): void;
-}
+type SetupParamList = { Children: undefined; Pattern: undefined; Invite: undefined };
 
-function ChildForm({ onDone }: StepProps): ReactElement {
-  const { form, save } = useChildForm(undefined, onDone);
-  return (
-    <>
-      <ChildFields form={form} />
-      <SubmitButton control={form.control} title="Add child" onPress={save} />
-    </>
-  );
-}
+export type SetupStepProps<TName extends keyof SetupParamList> = NativeStackScreenProps<
+  SetupParamList,
+  TName
+>;
 
-function ChildrenStep({ onDone }: StepProps): ReactElement {
-  const { children } = usePeople();
-  const [isAdding, setIsAdding] = useState(true);
+const Stack = createNativeStackNavigator<SetupParamList>();
+
+function PatternStep({ navigation }: SetupStepProps<'Pattern'>): ReactElement {
+  // A saved form cannot be submitted again, so it leaves the stack.
+  const patternForm = usePatternForm(() => navigation.replace('Invite'));
   return (
     <Screen
       header={
         <StepHeader
-          stepNumber={2}
-          title={isAdding ? 'Add a child' : 'Your children'}
-          subtitle="Each child gets their own simple view"
+          stepNumber={3}
+          title="Set pattern"
+          subtitle="Each square is one night"
+          onBack={navigation.goBack}
         />
       }
     >
-      {isAdding ? (
-        <>
-          <ChildForm onDone={() => setIsAdding(false)} />
-          {children.length > 0 && <Button title="Cancel" variant="text" onPress={() => setIsAdding(false)} />}
-        </>
-      ) : (
-        <>
-          <RowGroup>
-            {children.map(({ id, name, avatar, birthYear }) => (
-              <ListRow
-                key={id}
-                recordId={id}
-                leading={<IconTile emoji={avatar} tone="warning" />}
-                title={name}
-                detail={`Born ${birthYear}`}
-              />
-            ))}
-          </RowGroup>
-          {children.length < MAX_CHILD_COUNT && (
-            <Button
-              title="Add another child"
-              variant="secondary"
-              icon="add"
-              onPress={() => setIsAdding(true)}
-            />
-          )}
-          <Button title="Continue" onPress={onDone} />
-        </>
-      )}
-    </Screen>
-  );
-}
-
-function PatternStep({ onDone }: StepProps): ReactElement {
-  const patternForm = usePatternForm(onDone);
-  return (
-    <Screen header={<StepHeader stepNumber={3} title="Set pattern" subtitle="Each square is one night" />}>
       <PatternFields {...patternForm} />
-      <Button title="Do this later" variant="text" onPress={onDone} />
+      <Button title="Do this later" variant="text" onPress={() => navigation.navigate('Invite')} />
     </Screen>
   );
 }
 
-function InviteStep({ onDone }: StepProps): ReactElement {
+function InviteStep({ navigation }: SetupStepProps<'Invite'>): ReactElement {
+  const session = useSessionController();
   return (
     <Screen
       header={
-        <StepHeader stepNumber={4} title="Invite your co-parent" subtitle="They’ll see the same calendar" />
+        <StepHeader
+          stepNumber={4}
+          title="Invite co-parent"
+          subtitle="They’ll see the same calendar"
+          onBack={navigation.goBack}
+        />
       }
     >
       <InviteCard />
-      <Button title="Finish" variant="secondary" onPress={onDone} />
+      <Button title="Finish" variant="secondary" onPress={() => session.finishSetup()} />
     </Screen>
   );
 }
 
 /** The steps after creating a family. Each is also reachable later from the tabs. */
 export function SetupScreen(): ReactElement {
-  const { store } = useSessionController();
-  const [step, setStep] = useState<'children' | 'pattern' | 'invite'>('children');
-  if (step === 'children') return <ChildrenStep onDone={() => setStep('pattern')} />;
-  if (step === 'pattern') return <PatternStep onDone={() => setStep('invite')} />;
-  return <InviteStep onDone={() => store.setState({ isSettingUp: false })} />;
+  return (
+    <NavigationRoot>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Children" component={ChildrenStep} />
+        <Stack.Screen name="Pattern" component={PatternStep} />
+        <Stack.Screen name="Invite" component={InviteStep} />
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
 }

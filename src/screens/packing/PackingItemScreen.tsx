@@ -47,7 +47,7 @@ export function PackingItemScreen({ route }: ScreenProps<'PackingItem'>): ReactE
             <SwitchRow
               icon="return-up-back"
               label="Must come back"
-              detail="It appears on the return list by itself."
+              detail="Also puts it on the list for the way back"
               value={field.value}
               onChange={field.onChange}
             />

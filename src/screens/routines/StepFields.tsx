@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { fieldLimits } from '../../api/generated/fieldLimits';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/form/FormTextField';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { useServices } from '../../hooks/useSession';
-import { spacing } from '../../theme';
 import type { RoutineValues } from './useRoutineForm';
 
 const limits = fieldLimits.createRoutineCard.steps;
@@ -29,22 +29,28 @@ export function StepFields({ control }: { control: Control<RoutineValues> }): Re
               returnKeyType="done"
             />
           </Column>
-          <Row gap="none" style={styles.actions}>
-            <IconButton
-              icon="arrow-up"
-              variant="plain"
-              label={`Move step ${index + 1} up`}
-              isDisabled={index === 0}
-              onPress={() => swap(index, index - 1)}
-            />
-            <IconButton
-              icon="trash-outline"
-              variant="plain"
-              label={`Remove step ${index + 1}`}
-              isDisabled={fields.length === limits.minItems}
-              onPress={() => remove(index)}
-            />
-          </Row>
+          <Column gap="sm">
+            {/* As tall as the field's label at any font scale, which levels the buttons with the input. */}
+            <AppText aria-hidden variant="label">
+              {'\u00a0'}
+            </AppText>
+            <Row gap="none">
+              <IconButton
+                icon="arrow-up"
+                variant="plain"
+                label={`Move step ${index + 1} up`}
+                isDisabled={index === 0}
+                onPress={() => swap(index, index - 1)}
+              />
+              <IconButton
+                icon="trash-outline"
+                variant="plain"
+                label={`Remove step ${index + 1}`}
+                isDisabled={fields.length === limits.minItems}
+                onPress={() => remove(index)}
+              />
+            </Row>
+          </Column>
         </Row>
       ))}
       {fields.length < limits.maxItems && (
@@ -60,8 +66,4 @@ export function StepFields({ control }: { control: Control<RoutineValues> }): Re
   );
 }
 
-const styles = StyleSheet.create({
-  step: { alignItems: 'flex-start' },
-  // Level with the input, below its label.
-  actions: { marginTop: spacing.xxl + spacing.xs },
-});
+const styles = StyleSheet.create({ step: { alignItems: 'flex-start' } });

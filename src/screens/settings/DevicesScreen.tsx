@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { sortBy } from '../../domain/collections';
+import { describeInstant } from '../../domain/wording/instantText';
 import { useFamilyScope } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
 import { useRequest } from '../../hooks/useRequest';
@@ -33,7 +34,7 @@ function DeviceRow({
       <ListRow
         leading={<IconTile icon="phone-portrait" tone="info" />}
         title={deviceName}
-        detail={`Last used: ${formatter.formatInstant(lastSeenAt)}`}
+        detail={`Last used at ${describeInstant(lastSeenAt, formatter)}`}
         trailing={
           isCurrent ? (
             <Badge text="This phone" tone="success" />

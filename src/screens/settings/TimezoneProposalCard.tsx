@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { getTimeZoneLabel } from '../../components/form/TimeZoneRow';
@@ -7,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { ParentAvatar } from '../../components/ParentAvatar';
 import { useFamily, useFamilyScope, useIsWaiting, usePeople } from '../../hooks/useFamily';
 import { changeTimezone } from '../../store/settingsMutations';
+import { spacing } from '../../theme';
 
 export function TimezoneProposalCard(): ReactElement | null {
   const { engine } = useFamilyScope();
@@ -21,7 +23,7 @@ export function TimezoneProposalCard(): ReactElement | null {
   const answer = (command: 'accept' | 'decline'): void =>
     void changeTimezone(engine, family, command, proposedTimezone);
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListRow
         recordId={family.id}
         leading={<ParentAvatar parent={proposer} />}
@@ -52,3 +54,6 @@ export function TimezoneProposalCard(): ReactElement | null {
     </Card>
   );
 }
+
+// The row brings its own vertical padding.
+const styles = StyleSheet.create({ card: { paddingTop: spacing.xs, gap: 0 } });

@@ -55,6 +55,11 @@ export class ChildMode implements FamilyModule {
     });
   }
 
+  /** Counts no try, so it is for the parent's own screens only. */
+  async isParentPin(pin: string): Promise<boolean> {
+    return this.parentPinHash !== null && isPinCorrect(pin, this.parentPinHash);
+  }
+
   /** Returns whether the PIN was accepted. */
   enter(child: Child, pin: string): Promise<boolean> {
     return this.tryPin('child', pin, child.pinHash ?? null, child.id);

@@ -22,6 +22,7 @@ const createFamilyRoute = defineRoute({
     timezone: timezoneSchema,
     color: colorSchema,
     ...profileFields,
+    coParentNameForChildren: profileFields.nameForChildren,
   }),
   response: identitySchema,
   async handle({ context, session, body }) {

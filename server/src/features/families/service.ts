@@ -16,6 +16,7 @@ interface NewFamily {
   timezone: string;
   displayName: string;
   nameForChildren?: string;
+  coParentNameForChildren?: string;
   color: ParentColor;
 }
 
@@ -64,7 +65,7 @@ export async function createFamily(
         familyId: id,
         status: 'placeholder',
         displayName: PLACEHOLDER_NAME,
-        nameForChildren: PLACEHOLDER_NAME,
+        nameForChildren: input.coParentNameForChildren || PLACEHOLDER_NAME,
         color: getPairedColor(color),
         timezone,
       },

@@ -8,6 +8,7 @@ import { EmptyState, ErrorState } from '../../../components/EmptyState';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { useFamilyScope } from '../../../hooks/useFamily';
 import { useRequest } from '../../../hooks/useRequest';
+import { UnnamedCoParentNotice } from '../../family/UnnamedCoParentNotice';
 import { PerChildScreen } from '../PerChildScreen';
 import { DeviceRow } from './DeviceRow';
 import { PairingCode } from './PairingCode';
@@ -30,6 +31,7 @@ function ChildDevices({ child }: { child: Child }): ReactElement {
   if (!devices) return <SkeletonRows rowCount={2} />;
   return (
     <>
+      <UnnamedCoParentNotice />
       {devices.length === 0 ? (
         <EmptyState
           icon="phone-portrait-outline"

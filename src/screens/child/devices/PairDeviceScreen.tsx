@@ -36,7 +36,7 @@ export function PairDeviceScreen({
         name="code"
         label="Your code"
         icon="key-outline"
-        placeholder="8 letters and numbers"
+        placeholder="8 characters"
         limits={fieldLimits.pairDevice.code}
         autoCapitalize="characters"
         autoComplete="one-time-code"

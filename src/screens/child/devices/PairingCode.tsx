@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState, ErrorState } from '../../../components/EmptyState';
 import { SkeletonRows } from '../../../components/Skeleton';
+import { describeInstant } from '../../../domain/wording/instantText';
 import { useFamilyScope } from '../../../hooks/useFamily';
 import { useFormatter, useNow } from '../../../hooks/useFamilyTime';
 import { useRequest } from '../../../hooks/useRequest';
@@ -58,7 +59,7 @@ export function PairingCode(props: PairingCodeProps): ReactElement {
         </AppText>
       </View>
       <AppText variant="detail" color="textSecondary" isCentered>
-        Works once, for 10 minutes. Expires: {formatter.formatInstant(expiresAt)}.
+        It works once, until {describeInstant(expiresAt, formatter)}.
       </AppText>
       <Button {...renewAction} variant="text" />
     </>

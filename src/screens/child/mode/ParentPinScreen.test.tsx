@@ -1,34 +1,29 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { NavigationContainer } from '@react-navigation/native';
-import { act, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { childPins } from '../../../../test/childFactories';
 import { PARENT_PIN, renderChildChooser, typePin } from '../../../../test/childSteps';
-import { FamilyContext } from '../../../hooks/useFamily';
-import { ParentPinScreen } from './ParentPinScreen';
+import { press } from '../../../../test/renderApp';
 
-const Stack = createNativeStackNavigator();
-const SettingsStub = () => null;
+const NEW_PIN = '2468';
 
-it('replaces the previous PIN and closes', async () => {
-  const { family } = (await renderChildChooser()).session.store.getState();
-  screen.unmount();
-  render(
-    <FamilyContext value={family}>
-      <NavigationContainer initialState={{ routes: [{ name: 'Settings' }, { name: 'ParentPin' }] }}>
-        <Stack.Navigator>
-          <Stack.Screen name="Settings" component={SettingsStub} />
-          <Stack.Screen name="ParentPin" component={ParentPinScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </FamilyContext>,
-  );
-  await typePin('24682468');
+beforeEach(async () => {
+  await renderChildChooser();
+  await press('Close');
+  await press('Settings');
+  await press(/^Parent PIN/);
+  await typePin(NEW_PIN + NEW_PIN);
+  await press('Back');
+  await press('Child mode');
+  await press('Mia');
+  await typePin(childPins.mia);
+  await press('Exit child mode');
+});
 
-  expect(screen.queryByText('Parent PIN')).toBeNull();
-  await act(async () => {
-    const { childMode } = family.modules;
-    expect([await childMode.exitWithPin(PARENT_PIN), await childMode.exitWithPin('2468')]).toEqual([
-      false,
-      true,
-    ]);
-  });
+it('leaves child mode with the new PIN', async () => {
+  await typePin(NEW_PIN);
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+it('rejects the previous PIN', async () => {
+  await typePin(PARENT_PIN);
+  expect(screen.getByText('That’s not it. 4 tries left.')).toBeOnTheScreen();
 });
