@@ -4,6 +4,7 @@ import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { ApiClient } from '../dev/apiClient.js';
 import { createAccount, createFamily, TEST_PASSWORD, type TestFamily } from '../dev/factories.js';
 import { seedDemoFamily } from '../dev/seed/seedDemoFamily.js';
+import { confirmEmail } from '../src/features/accounts/service.js';
 import { hashToken } from '../src/features/accounts/tokens.js';
 import { jobs } from '../src/features/index.js';
 import { dumpTables } from './support/dumpTables.js';
@@ -46,6 +47,19 @@ describe('a deletion request', () => {
     const { alex, sam } = await createFamily(server.url);
     const { purgeAt } = (await requestDeletion(sam)).body;
     expect((await alex.api.call('GET', `/parents/${sam.id}`)).purgeAt).toBe(purgeAt);
+  });
+
+  it('mails the purge date in words', async () => {
+    const { alex, sam } = await createFamily(server.url);
+    const findMail = (text) =>
+      server.mails.find((mail) => mail.to === alex.email && mail.text.includes(text));
+    const { text } = await vi.waitUntil(() => findMail('/auth/confirm'), { timeout: 10_000 });
+    await confirmEmail(server.context, text.match(/token=(\S+)/)[1]);
+
+    await requestDeletion(sam);
+
+    const mail = await vi.waitUntil(() => findMail('will be removed'), { timeout: 10_000 });
+    expect(mail.text).toMatch(/removed on \d+ [A-Z][a-z]+ \d{4}\./);
   });
 
   it('keeps the messages for 14 days', async () => {

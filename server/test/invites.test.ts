@@ -28,6 +28,15 @@ it('gives the second parent the paired colour', async () => {
   expect((await alex.api.call('GET', `/parents/${sam.id}`)).color).toBe('#93329E');
 });
 
+it.each([
+  ['the display name', undefined, 'Sam'],
+  ["the inviter's word", 'Papa', 'Papa'],
+])('uses %s when the joiner gives no nameForChildren', async (_name, coParentNameForChildren, expected) => {
+  const { alex, code } = await createInvite({ coParentNameForChildren });
+  await redeem(code);
+  expect((await alex.api.call('GET', `/parents/${alex.coParentId}`)).nameForChildren).toBe(expected);
+});
+
 it('ignores case, spaces and hyphens in a code', async () => {
   const { code } = await createInvite();
   expect((await redeem(` ${code.slice(0, 3).toLowerCase()} – ${code.slice(3)} `)).status).toBe(200);

@@ -8,6 +8,7 @@ import { useOpenProposals } from '../../hooks/useCustody';
 import { useFamily, usePeople, useRecords, useSchedule } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
+import { UnnamedCoParentNotice } from './UnnamedCoParentNotice';
 
 const FAR_FUTURE = '2199-12-31';
 
@@ -40,6 +41,15 @@ function NewPatternNotice(): ReactElement | null {
   );
 }
 
+/** The purge also erases the name that the children read. */
+function DepartureNotice(): ReactElement {
+  const { coParent, isCoParentUnnamed } = usePeople();
+  if (isCoParentUnnamed) return <UnnamedCoParentNotice />;
+  return (
+    <Notice tone="info" text={`${coParent.displayName} has left the family. Your records are still here.`} />
+  );
+}
+
 /** What the remaining parent needs to know after the other has left or asked for deletion. */
 export function FormerParentNotices(): ReactElement {
   const navigation = useParentNavigation();
@@ -64,12 +74,7 @@ export function FormerParentNotices(): ReactElement {
           />
         </Notice>
       ))}
-      {coParent.status === 'left' && !coParent.purgeAt && (
-        <Notice
-          tone="info"
-          text={`${coParent.displayName} has left the family. Your records are still here.`}
-        />
-      )}
+      {coParent.status === 'left' && !coParent.purgeAt && <DepartureNotice />}
       <NewPatternNotice />
     </>
   );

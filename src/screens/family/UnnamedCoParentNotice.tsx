@@ -4,7 +4,6 @@ import { Notice } from '../../components/Notice';
 import { usePeople } from '../../hooks/useFamily';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
 
-/** Shown wherever a parent is about to hand a child their view. */
 export function UnnamedCoParentNotice(): ReactElement | null {
   const navigation = useParentNavigation();
   const { coParent, isCoParentUnnamed } = usePeople();

@@ -32,6 +32,12 @@ describe('FormerParentNotices', () => {
     expect(screen.getByText(/will be removed on Saturday,? 23 January/)).toBeOnTheScreen();
   });
 
+  it("asks for the children's word for a purged co-parent", async () => {
+    const names = { displayName: 'Former co-parent', nameForChildren: 'Former co-parent' };
+    await renderApp({ records: { parents: [alex, { ...sam, ...names, status: 'left' }] } });
+    expect(screen.getByText('The children will read “Former co-parent’s house”.')).toBeOnTheScreen();
+  });
+
   it('asks for a new pattern after a different account has joined', async () => {
     const parents = [
       alex,

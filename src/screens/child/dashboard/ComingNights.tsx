@@ -17,7 +17,7 @@ const HOUSE_SIZE = 34;
 
 // A week fits on one row up to 120 % text. Larger text gets wider columns.
 const weekLayout = { width: '14.28%', maxFontScale: 1.2 } as const;
-const largeTextLayout = { width: '25%', maxFontScale: 2 } as const;
+const largeTextLayout = { width: '33.33%', maxFontScale: 2 } as const;
 
 function Night({ date, isTonight }: { date: CalendarDate; isTonight: boolean }): ReactElement {
   const styles = useStyles();
