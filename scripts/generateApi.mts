@@ -13,7 +13,15 @@ interface Operation {
   requestBody?: { content: Record<string, { schema: JsonSchema }> };
 }
 
-const LIMIT_KEYWORDS = ['minLength', 'maxLength', 'minimum', 'maximum', 'minItems', 'maxItems'];
+const LIMIT_KEYWORDS = [
+  'minLength',
+  'maxLength',
+  'minimum',
+  'maximum',
+  'minItems',
+  'maxItems',
+  'x-maxNightCount',
+];
 const HEADER = '// Generated from server/openapi.json by `npm run generate:api`. Do not edit.\n';
 const outputDirectory = 'src/api/generated';
 

@@ -7,6 +7,8 @@ import {
   weekdayHandoverTimesSchema,
 } from './valueSchemas.js';
 
+export const MAX_OVERRIDE_NIGHT_COUNT = 366;
+
 const termsFields = {
   note: createTextSchema(0, 300).default(''),
   replyBy: dateSchema.nullable().default(null),
@@ -39,7 +41,7 @@ const overrideSchema = z.object({
   ...boundaryTimeFields,
   name: createTextSchema(0, 60).default(''),
   from: dateSchema,
-  to: dateSchema,
+  to: dateSchema.meta({ description: 'The last night.', 'x-maxNightCount': MAX_OVERRIDE_NIGHT_COUNT }),
   parentId: idSchema,
 });
 

@@ -2,12 +2,10 @@ import { createFieldError } from '../../http/errors.js';
 import type { MemberWrite } from '../../sync/writeRoute.js';
 import { addCalendarDays, getNightDate } from '../../time/familyTime.js';
 import { assertParentIds, findOtherParent } from '../parents/service.js';
-import type { OverrideInput, Terms } from './inputSchemas.js';
+import { MAX_OVERRIDE_NIGHT_COUNT, type OverrideInput, type Terms } from './inputSchemas.js';
 import { createExpiredError, createProposal, type ProposalKind } from './proposals.js';
 import { overrideType } from './recordTypes.js';
 import type { overrides } from './tables.js';
-
-const MAX_NIGHT_COUNT = 366;
 
 /** A parent who is alone may record past nights; between two parents they can no longer be agreed. */
 function isExpired(write: MemberWrite, lastNight: string): boolean {
@@ -31,8 +29,12 @@ export async function proposeOverrides(
   for (const { from, to, parentId } of inputs) {
     assertParentIds(write, 'parentId', [parentId]);
     if (to < from) throw createFieldError('to', 'end_before_start', `must not be before from (${from})`);
-    if (to >= addCalendarDays(from, MAX_NIGHT_COUNT))
-      throw createFieldError('to', 'range_too_long', `must be within ${MAX_NIGHT_COUNT} nights of from`);
+    if (to >= addCalendarDays(from, MAX_OVERRIDE_NIGHT_COUNT))
+      throw createFieldError(
+        'to',
+        'range_too_long',
+        `must be within ${MAX_OVERRIDE_NIGHT_COUNT} nights of from`,
+      );
     if (isExpired(write, to)) throw createFieldError('to', 'date_in_past', 'must not be before tonight');
   }
   const [first, second] = inputs;

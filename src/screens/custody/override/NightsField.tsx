@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { fieldLimits } from '../../../api/generated/fieldLimits';
 import { RangePicker } from '../../../components/calendar/DatePicker';
 import { FieldError } from '../../../components/form/FieldError';
 import { countDays, type DateRange } from '../../../domain/calendarDate';
@@ -8,7 +9,7 @@ import { getErrorText } from '../../../domain/wording/errorText';
 import { usePeople } from '../../../hooks/useFamily';
 import { useNow } from '../../../hooks/useFamilyTime';
 
-const MAX_NIGHT_COUNT = 366;
+const MAX_NIGHT_COUNT = fieldLimits.proposeOverride.to['x-maxNightCount'];
 
 export function isValidRange(range: DateRange | null): range is DateRange {
   return range !== null && countDays(range.from, range.to) < MAX_NIGHT_COUNT;
