@@ -29,22 +29,29 @@ function toProposalNotification({ id, records: [{ status }] }: Proposal): LocalN
   };
 }
 
+function hasNewMessage(before: Message[], after: Message[], parentId: string): boolean {
+  if (before === after) return false;
+  const knownIds = new Set(before.map(({ id }) => id));
+  return after.some((message) => !knownIds.has(message.id) && isUnreadBy(message, parentId));
+}
+
+function listChangedProposals(before: Schedule, after: Schedule, parentId: string): Proposal[] {
+  if (before === after) return [];
+  const knownStatuses = new Map(listProposals(before).map(({ id, records }) => [id, records[0].status]));
+  return listProposals(after).filter(
+    ({ id, records: [{ status, proposedBy, decidedBy }] }) =>
+      knownStatuses.get(id) !== status && (decidedBy ?? proposedBy) !== parentId,
+  );
+}
+
 /** What the other parent sent or decided between two states. Any number of messages gives one notification. */
 export function listArrivals(
   before: Correspondence,
   after: Correspondence,
   parentId: string,
 ): LocalNotification[] {
-  const knownMessageIds = new Set(before.messages.map(({ id }) => id));
-  const hasNewMessage = after.messages.some(
-    (message) => !knownMessageIds.has(message.id) && isUnreadBy(message, parentId),
-  );
-  const knownStatuses = new Map(
-    listProposals(before.schedule).map(({ id, records }) => [id, records[0].status]),
-  );
-  const changedProposals = listProposals(after.schedule).filter(
-    ({ id, records: [{ status, proposedBy, decidedBy }] }) =>
-      knownStatuses.get(id) !== status && (decidedBy ?? proposedBy) !== parentId,
-  );
-  return [...(hasNewMessage ? [NEW_MESSAGE] : []), ...changedProposals.map(toProposalNotification)];
+  return [
+    ...(hasNewMessage(before.messages, after.messages, parentId) ? [NEW_MESSAGE] : []),
+    ...listChangedProposals(before.schedule, after.schedule, parentId).map(toProposalNotification),
+  ];
 }

@@ -131,6 +131,56 @@ describe('scheduled notifications', () => {
   });
 });
 
+describe('the permission', () => {
+  // Android's first refusal leaves the permission undetermined.
+  async function refusePrompt() {
+    const notifications = { ...createTestNotificationService('undetermined'), requestPermission: jest.fn() };
+    const { session } = await syncClosedApp({}, { notifications });
+    const module = session.store.getState().family.modules.notifications;
+    await module.requestPermission();
+    return { module, notifications };
+  }
+
+  it('counts a refusal that could be asked again as denied', async () => {
+    expect((await refusePrompt()).module.store.getState().permission).toBe('denied');
+  });
+
+  it('shows the prompt once', async () => {
+    const { module, notifications } = await refusePrompt();
+    await module.requestPermission();
+    expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('schedules on returning offline from granting it in system settings', async () => {
+    const notifications = createTestNotificationService('denied');
+    const { session, responders, listScheduled } = await syncClosedApp(
+      { reminders: [buildReminder()] },
+      { notifications },
+    );
+    await jest.advanceTimersByTimeAsync(1000);
+    responders['GET /sync'] = undefined;
+    await notifications.requestPermission();
+    session.setForeground(true);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listScheduled()).toHaveLength(1);
+  });
+});
+
+it.each([
+  [0, 0],
+  [1000, 1],
+])('has, %i ms after a start from the cache, scheduled %i', async (elapsedMs, expectedCount) => {
+  const { session, services, notifications, listScheduled } = await syncClosedApp({
+    reminders: [buildReminder()],
+  });
+  await jest.advanceTimersByTimeAsync(1000);
+  session.store.getState().family.stop();
+  await notifications.clear();
+  await new SessionController(services).restore();
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+  expect(listScheduled()).toHaveLength(expectedCount);
+});
+
 it('cancels every notification when the server ends the session', async () => {
   const { responders, syncAgain, listScheduled } = await syncClosedApp({
     events: [buildEvent({ reminderOffsets: [60] })],

@@ -16,9 +16,12 @@ import { selectHasFamily, selectPeople, selectRecords, selectSchedule, selectZon
 import { DELIVERY_GRACE_MS, reconcileScheduled } from './reconcileScheduled';
 
 const OFFER_DISMISSED_KEY = 'notifications:offerDismissed';
+const PROMPT_ANSWERED_KEY = 'notifications:promptAnswered';
+/** Planning takes a frame or two, so at start it waits for the first screen. A pull triggers it sooner. */
+const FIRST_PLAN_DELAY_MS = 1000;
 
 interface NotificationState {
-  /** Null until it has been read. It is read again after every sync, so a change in system settings shows. */
+  /** Null until it has been read. It is read again on returning to the app, so a change in system settings shows. */
   permission: NotificationPermission | null;
   isOfferDismissed: boolean;
 }
@@ -39,6 +42,7 @@ export class PhoneNotifications implements FamilyModule {
   private readonly deviceCalls = new Mutex();
   private unsubscribers: (() => void)[] = [];
   private hasRequestedToken = false;
+  private isPromptAnswered = false;
 
   /** Resolves once the device is up to date. It never rejects: the next sync repeats a failed run. */
   readonly reconcile = coalesceCalls(() => this.updateDevice().catch(() => undefined), this.deviceCalls);
@@ -52,16 +56,23 @@ export class PhoneNotifications implements FamilyModule {
 
   /** A child's own device gets no notifications. */
   async start(): Promise<void> {
-    const { engine, storage, identity } = this.scope;
+    const { engine, storage, identity, clock } = this.scope;
     if (identity.childId) return;
-    this.store.setState({ isOfferDismissed: (await storage.get(OFFER_DISMISSED_KEY)) !== null });
+    const [offerDismissed, promptAnswered] = await Promise.all(
+      [OFFER_DISMISSED_KEY, PROMPT_ANSWERED_KEY].map((key) => storage.get(key)),
+    );
+    this.store.setState({ isOfferDismissed: offerDismissed !== null });
+    this.isPromptAnswered = promptAnswered !== null;
+    const firstPlanTimer = setTimeout(this.reconcile, FIRST_PLAN_DELAY_MS);
     this.unsubscribers = [
+      () => clearTimeout(firstPlanTimer),
+      // The clock is set on every return to the foreground, also while offline.
+      clock.subscribe(() => void this.followPermission().catch(() => undefined)),
       engine.store.subscribe((state, previous) => this.handleChange(state, previous)),
       this.childMode.store.subscribe(({ childId }, previous) => {
         if (childId !== previous.childId) this.replaceAll();
       }),
     ];
-    void this.reconcile();
   }
 
   stop(): void {
@@ -75,9 +86,10 @@ export class PhoneNotifications implements FamilyModule {
 
   /** Shows the system prompt, unless the user has already answered it. */
   async requestPermission(): Promise<void> {
-    if ((await this.service.getPermission()) === 'undetermined') {
+    if ((await this.readPermission()) === 'undetermined') {
       await this.service.requestPermission();
-      await this.dismissOffer();
+      this.isPromptAnswered = true;
+      await this.scope.storage.set([[PROMPT_ANSWERED_KEY, 'true']]);
     }
     await this.reconcile();
   }
@@ -85,6 +97,17 @@ export class PhoneNotifications implements FamilyModule {
   async dismissOffer(): Promise<void> {
     this.store.setState({ isOfferDismissed: true });
     await this.scope.storage.set([[OFFER_DISMISSED_KEY, 'true']]);
+  }
+
+  /** Android reports its first refusal as `undetermined`, because it would allow a second prompt. */
+  private async readPermission(): Promise<NotificationPermission> {
+    const permission = await this.service.getPermission();
+    return permission === 'undetermined' && this.isPromptAnswered ? 'denied' : permission;
+  }
+
+  private async followPermission(): Promise<void> {
+    const { permission } = this.store.getState();
+    if (permission !== null && permission !== (await this.readPermission())) await this.reconcile();
   }
 
   /** It also removes the delivered notifications, whose text a child could read. */
@@ -113,7 +136,7 @@ export class PhoneNotifications implements FamilyModule {
   }
 
   private async updateDevice(): Promise<void> {
-    const permission = await this.service.getPermission();
+    const permission = await this.readPermission();
     if (this.unsubscribers.length === 0) return;
     if (permission !== this.store.getState().permission) this.store.setState({ permission });
     const { engine, services, identity } = this.scope;
