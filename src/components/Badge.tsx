@@ -8,7 +8,7 @@ export function Badge({ text, tone, icon }: { text: string; tone: ToneName; icon
   return (
     <View style={[styles.badge, { backgroundColor: useColors().tones[tone].surface }]}>
       {icon && <Icon name={icon} size={12} color={tone} />}
-      <AppText variant="captionStrong" color={tone} maxFontSizeMultiplier={1.5}>
+      <AppText variant="captionStrong" color={tone}>
         {text}
       </AppText>
     </View>
@@ -17,6 +17,7 @@ export function Badge({ text, tone, icon }: { text: string; tone: ToneName; icon
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

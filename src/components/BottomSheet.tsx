@@ -1,10 +1,10 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { createThemedStyles, radii, spacing } from '../theme';
-import { SheetHeader } from './SheetHeader';
+import { createThemedStyles, spacing } from '../theme';
+import { Sheet, SheetSubtitle } from './Sheet';
 
 const SLIDE_DISTANCE = 48;
 
@@ -13,7 +13,7 @@ export interface BottomSheetProps {
   title: string;
   subtitle?: string;
   onClose(): void;
-  /** Set it when `children` is a virtualized list, which scrolls by itself. */
+  /** Set it when `children` is a virtualized list, which scrolls by itself. There is then no subtitle. */
   hasOwnScrolling?: boolean;
   children: ReactNode;
 }
@@ -22,11 +22,6 @@ function OpenSheet({ title, subtitle, onClose, hasOwnScrolling, children }: Bott
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
-  useEffect(
-    () => Animated.timing(translateY, { toValue: 0, duration: 160, useNativeDriver: true }).start(),
-    [translateY],
-  );
 
   // A modal is a separate native window on Android, so it needs its own gesture root.
   return (
@@ -43,18 +38,21 @@ function OpenSheet({ title, subtitle, onClose, hasOwnScrolling, children }: Bott
           style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <Animated.View
-            style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+          <Sheet
+            title={title}
+            onClose={onClose}
+            slideDistance={isMotionReduced ? 0 : SLIDE_DISTANCE}
+            style={[styles.sheet, { paddingBottom: insets.bottom }]}
           >
-            <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
             {hasOwnScrolling ? (
               children
             ) : (
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <SheetSubtitle text={subtitle} />
                 {children}
               </ScrollView>
             )}
-          </Animated.View>
+          </Sheet>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
@@ -68,11 +66,6 @@ export function BottomSheet(props: BottomSheetProps): ReactElement | null {
 
 const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.hero,
-    borderTopRightRadius: radii.hero,
-    backgroundColor: colors.background,
-  },
-  content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+  sheet: { flexShrink: 1 },
+  content: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.md },
 }));

@@ -11,7 +11,7 @@ interface ListRowProps {
   title: string;
   detail?: string;
   leading?: ReactNode;
-  /** Replaces the chevron of a pressable row. */
+  /** Replaces the chevron of a pressable row. It moves below the text when it would take half of the row. */
   trailing?: ReactNode;
   /** Shows "Waiting to sync" while this record has a queued edit. */
   recordId?: string;
@@ -30,19 +30,29 @@ export function ListRow({
   label,
   onPress,
 }: ListRowProps): ReactElement {
+  const text = (
+    <Column gap="none" style={styles.text}>
+      <AppText variant="rowTitle">{title}</AppText>
+      {detail ? (
+        <AppText variant="detail" color="textSecondary">
+          {detail}
+        </AppText>
+      ) : null}
+      {recordId ? <SyncBadge recordId={recordId} /> : null}
+    </Column>
+  );
   const content = (
     <>
       {leading}
-      <Column gap="none" isFlexible>
-        <AppText variant="rowTitle">{title}</AppText>
-        {detail ? (
-          <AppText variant="detail" color="textSecondary">
-            {detail}
-          </AppText>
-        ) : null}
-        {recordId ? <SyncBadge recordId={recordId} /> : null}
-      </Column>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+      {trailing ? (
+        <View style={styles.body}>
+          {text}
+          {trailing}
+        </View>
+      ) : (
+        text
+      )}
+      {onPress && trailing === undefined && <Icon name="chevron-forward" size={18} />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -65,4 +75,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: 0 },
 });

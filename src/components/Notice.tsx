@@ -4,6 +4,7 @@ import { radii, spacing, useColors } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
+import { useAnnouncement } from './useAnnouncement';
 
 const icons = {
   info: 'information-circle',
@@ -21,6 +22,7 @@ interface NoticeProps {
 
 export function Notice({ text, tone = 'danger', children }: NoticeProps): ReactElement | null {
   const colors = useColors();
+  useAnnouncement(tone === 'danger' ? text : undefined);
   if (!text) return null;
   return (
     <Column

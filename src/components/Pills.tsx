@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { createThemedStyles, radii, spacing, touchTarget } from '../theme';
+import { createThemedStyles, spacing, touchTarget } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -33,15 +33,10 @@ export function Pill({ option, role, isSelected, isOnHeader, onPress }: PillProp
       aria-checked={isSelected}
       label={option.label}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, isOnHeader && styles.headerTarget]}
     >
       <View style={[styles.pill, surface]}>
-        <AppText
-          variant="detailStrong"
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={isOnHeader ? 1.5 : 2}
-        >
+        <AppText variant="detailStrong" color={color} numberOfLines={isOnHeader ? 1 : undefined}>
           {option.emoji ? `${option.emoji} ${option.label}` : option.label}
         </AppText>
       </View>
@@ -104,13 +99,16 @@ const useStyles = createThemedStyles((colors) => ({
   target: {
     minHeight: touchTarget.parent,
     minWidth: touchTarget.parent,
-    maxWidth: 280,
+    paddingVertical: spacing.xs,
+    maxWidth: '100%',
     justifyContent: 'center',
   },
+  headerTarget: { maxWidth: 280 },
   pill: {
     minHeight: 36,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.round,
+    paddingVertical: spacing.xs,
+    borderRadius: touchTarget.parent / 2,
     alignItems: 'center',
     justifyContent: 'center',
   },

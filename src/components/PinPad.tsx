@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const PIN_LENGTH = 4;
 const KEY_SIZE = 68;
@@ -27,6 +28,7 @@ export function PinPad({ prompt, errorText, isDisabled, onSubmit }: PinPadProps)
   // A ref, so that two taps before the next render both count.
   const digits = useRef('');
   const [digitCount, setDigitCount] = useState(0);
+  useAnnouncement(errorText);
 
   function setDigits(text: string): void {
     digits.current = text;

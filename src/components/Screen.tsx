@@ -3,9 +3,11 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { FamilyContext } from '../hooks/useFamily';
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles, spacing, useIsLargeText } from '../theme';
 import { KeyboardScrollView } from './KeyboardScrollView';
 import { SyncNotices } from './SyncNotices';
+
+const OVERSCROLL_HEIGHT = 1000;
 
 /** The status bar's backdrop and the sync notices. A screen with a virtualized list uses it directly. */
 export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
@@ -27,18 +29,21 @@ export function useContentStyle(): StyleProp<ViewStyle> {
 
 interface ScreenProps {
   header: ReactNode;
-  /** For a tall header, which would otherwise crowd a small phone. */
+  /** For a tall header, which would otherwise crowd a small phone. With large text every header scrolls. */
   isHeaderScrolling?: boolean;
   children: ReactNode;
 }
 
 export function Screen({ header, isHeaderScrolling, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
   const contentStyle = useContentStyle();
+  const isHeaderFixed = !useIsLargeText() && !isHeaderScrolling;
   return (
     <ScreenFrame>
-      {!isHeaderScrolling && header}
+      {isHeaderFixed && header}
       <KeyboardScrollView>
-        {isHeaderScrolling && header}
+        {!isHeaderFixed && <View style={styles.overscroll} />}
+        {!isHeaderFixed && header}
         <View style={contentStyle}>{children}</View>
       </KeyboardScrollView>
     </ScreenFrame>
@@ -48,5 +53,13 @@ export function Screen({ header, isHeaderScrolling, children }: ScreenProps): Re
 const useStyles = createThemedStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background },
   statusBar: { backgroundColor: colors.header[0] },
+  // iOS shows what is above the content when it is pulled down.
+  overscroll: {
+    position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
+    width: '100%',
+    height: OVERSCROLL_HEIGHT,
+    backgroundColor: colors.header[0],
+  },
   content: { padding: spacing.lg, gap: spacing.md },
 }));

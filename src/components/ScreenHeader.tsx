@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, useColors } from '../theme';
+import { createThemedStyles, radii, spacing, useColors, useIsLargeText } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -35,9 +35,10 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const renderSecondary = (text?: string): ReactNode =>
     text ? (
-      <AppText variant="detail" color="onDarkSecondary" maxFontSizeMultiplier={1.5}>
+      <AppText variant="detail" color="onDarkSecondary">
         {text}
       </AppText>
     ) : null;
@@ -46,11 +47,13 @@ export function ScreenHeader({
     <LinearGradient colors={colors.header} style={[styles.header, isOverlapped && styles.overlapped]}>
       {hasGlow && <View style={[styles.glow, styles.warmGlow]} />}
       {hasGlow && <View style={[styles.glow, styles.coolGlow]} />}
+      {/* Large text does not fit between the buttons, so the secondary lines take the full width. */}
+      {isLargeText && renderSecondary(overline)}
       <Row style={styles.titleRow}>
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
         {leading}
         <Column gap="none" isFlexible>
-          {renderSecondary(overline)}
+          {!isLargeText && renderSecondary(overline)}
           <AppText
             role="heading"
             variant="title"
@@ -60,10 +63,11 @@ export function ScreenHeader({
           >
             {title}
           </AppText>
-          {renderSecondary(subtitle)}
+          {!isLargeText && renderSecondary(subtitle)}
         </Column>
         {actions && <Row gap="sm">{actions}</Row>}
       </Row>
+      {isLargeText && renderSecondary(subtitle)}
       {children}
     </LinearGradient>
   );

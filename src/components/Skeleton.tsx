@@ -8,7 +8,7 @@ import { Column, Row } from './Layout';
 export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   const styles = useStyles();
   return (
-    <Column role="progressbar" aria-label="Loading">
+    <Column accessible role="progressbar" aria-label="Loading">
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index}>
           <Row>

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { getErrorText } from '../domain/wording/errorText';
 import { useFamilyScope, useSyncState } from '../hooks/useFamily';
 import { selectHasFamily } from '../store/selectors';
@@ -14,14 +14,30 @@ import { Notice } from './Notice';
 
 const DISCARD_AFTER_ERROR_COUNT = 3;
 
+/** It stays above every screen, so with large text it scrolls and leaves half of the window free. */
+function NoticeArea({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const maxHeight = useWindowDimensions().height / 2;
+  return (
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ maxHeight }}
+      contentContainerStyle={styles.notice}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 function RefusalNotice({ refusal }: { refusal: Mutation }): ReactElement {
   const styles = useStyles();
   const { mutations } = useFamilyScope().engine;
   return (
-    <View style={styles.notice}>
+    <NoticeArea>
       <Notice text={`${refusal.description} couldn’t be saved. ${getErrorText(refusal.refusalCode ?? '')}`}>
         {refusal.typedText ? (
-          <ScrollView style={styles.typedText}>
+          <ScrollView nestedScrollEnabled style={styles.typedText}>
             <AppText variant="subhead" selectable>
               {refusal.typedText}
             </AppText>
@@ -34,16 +50,15 @@ function RefusalNotice({ refusal }: { refusal: Mutation }): ReactElement {
           onPress={() => void mutations.dismissRefusal(refusal.id)}
         />
       </Notice>
-    </View>
+    </NoticeArea>
   );
 }
 
 function StuckNotice({ mutation }: { mutation: Mutation }): ReactElement {
-  const styles = useStyles();
   const { mutations } = useFamilyScope().engine;
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <View style={styles.notice}>
+    <NoticeArea>
       <Notice
         tone="warning"
         text={`${mutation.description} isn’t getting through, and later changes are waiting behind it. We’ll keep trying.`}
@@ -58,7 +73,7 @@ function StuckNotice({ mutation }: { mutation: Mutation }): ReactElement {
         onConfirm={() => mutations.discard(mutation.id)}
         onClose={() => setIsConfirming(false)}
       />
-    </View>
+    </NoticeArea>
   );
 }
 
@@ -79,7 +94,7 @@ export function SyncNotices(): ReactElement {
       {!isOnline && hasCache && (
         <Row aria-live="polite" gap="sm" style={styles.banner}>
           <Icon name="cloud-offline-outline" size={14} color="warning" />
-          <AppText variant="captionStrong" color="warning" maxFontSizeMultiplier={1.5}>
+          <AppText variant="captionStrong" color="warning">
             Offline. Showing what’s saved on this phone.
           </AppText>
         </Row>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useColors, type ToneName } from '../theme';
+import { radii, spacing, useColors, useIsLargeText, type ToneName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -24,14 +24,19 @@ export function Tile({
   label = `${title}, ${detail}`,
   onPress,
 }: TileProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor: useColors().tones[tone].surface }]}
+      style={[
+        styles.tile,
+        isLargeText && styles.fullWidth,
+        { backgroundColor: useColors().tones[tone].surface },
+      ]}
     >
       <Icon name={icon} size={22} color={tone} />
-      <AppText variant="section" maxFontSizeMultiplier={1.5} style={styles.title}>
+      <AppText variant="section" style={styles.title}>
         {title}
       </AppText>
       <AppText variant="detail" color="textSecondary">
@@ -41,7 +46,7 @@ export function Tile({
   );
 }
 
-/** Two tiles a row. */
+/** Two tiles a row, or one with large text. */
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.grid}>{children}</View>;
 }
@@ -55,5 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.card,
   },
+  fullWidth: { flexBasis: '100%' },
   title: { marginTop: spacing.xs },
 });

@@ -1,12 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import type { ReactElement } from 'react';
 import { AppText } from '../AppText';
+import { useAnnouncement } from '../useAnnouncement';
 
 export function FieldError({ text }: { text: string | undefined }): ReactElement | null {
-  // aria-live exists on Android only.
-  useEffect(() => {
-    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   if (!text) return null;
   return (
     <AppText role="alert" aria-live="polite" variant="detailStrong" color="danger">

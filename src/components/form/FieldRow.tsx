@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -25,13 +25,17 @@ export function FieldRow({ icon, label, errorText, valueText, onPress, children 
   const content = (
     <>
       <Icon name={icon} />
-      <Row gap="sm" isFlexible isWrapping style={styles.body}>
-        <AppText>{label}</AppText>
+      <View style={styles.body}>
+        <AppText style={styles.label}>{label}</AppText>
         <Row gap="sm" style={styles.value}>
           {children}
-          {valueText ? <AppText variant="rowTitle">{valueText}</AppText> : null}
+          {valueText ? (
+            <AppText variant="rowTitle" style={styles.valueText}>
+              {valueText}
+            </AppText>
+          ) : null}
         </Row>
-      </Row>
+      </View>
       {onPress && <Icon name="chevron-forward" size={18} />}
     </>
   );
@@ -40,7 +44,11 @@ export function FieldRow({ icon, label, errorText, valueText, onPress, children 
       {onPress ? (
         <Touchable
           label={[label, valueText].filter(Boolean).join(', ')}
-          onPress={() => onPress()}
+          onPress={() => {
+            // The keyboard of a text field would cover the picker that opens.
+            Keyboard.dismiss();
+            onPress();
+          }}
           style={styles.row}
         >
           {content}
@@ -61,7 +69,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
-  body: { justifyContent: 'space-between', rowGap: 0 },
-  value: { flexShrink: 1, maxWidth: '100%' },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  label: { paddingVertical: spacing.xs },
+  value: { flexShrink: 1, maxWidth: '100%', marginLeft: 'auto' },
+  valueText: { paddingVertical: spacing.xs, textAlign: 'right' },
   invalid: { paddingBottom: spacing.md },
 });

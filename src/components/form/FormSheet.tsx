@@ -3,10 +3,10 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { KeyboardScrollView } from '../KeyboardScrollView';
-import { SheetHeader } from '../SheetHeader';
+import { Sheet, SheetSubtitle } from '../Sheet';
 
 interface FormSheetProps<TValues extends FieldValues> {
   title: string;
@@ -40,15 +40,20 @@ export function FormSheet<TValues extends FieldValues>({
   // iOS presents the screen as a sheet below the status bar. Elsewhere it fills the window and draws that gap itself.
   return (
     <View style={[styles.backdrop, Platform.OS !== 'ios' && { paddingTop: insets.top + spacing.md }]}>
-      <View style={styles.sheet}>
-        <SheetHeader title={title} subtitle={subtitle} onClose={navigation.goBack} />
+      <Sheet
+        title={title}
+        onClose={navigation.goBack}
+        isDraggable={Platform.OS !== 'ios'}
+        style={styles.sheet}
+      >
         <KeyboardScrollView
           parentTop={insets.top + spacing.md}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
         >
+          <SheetSubtitle text={subtitle} />
           {children}
         </KeyboardScrollView>
-      </View>
+      </Sheet>
       <ConfirmSheet
         isVisible={blockedAction !== null}
         title="Discard your changes?"
@@ -64,11 +69,6 @@ export function FormSheet<TValues extends FieldValues>({
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: Platform.OS === 'ios' ? colors.background : colors.sheetBackdrop },
-  sheet: {
-    flex: 1,
-    borderTopLeftRadius: radii.hero,
-    borderTopRightRadius: radii.hero,
-    backgroundColor: colors.background,
-  },
-  content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+  sheet: { flex: 1 },
+  content: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.md },
 }));
