@@ -67,3 +67,14 @@ test("removes a shared reminder from the other parent's phone once it is persona
     .poll(() => samPhone.page.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain('Call the school');
 });
+
+test('closes a sheet when its title is dragged down', async ({ family, openPhone }) => {
+  const phone = await openPhone(family.alex);
+  await phone.press(/^No events yet/);
+  const title = phone.getByRole('heading', 'New event');
+  await title.hover();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(100, 300, { steps: 10 });
+  await phone.page.mouse.up();
+  await expect(title).toBeHidden();
+});

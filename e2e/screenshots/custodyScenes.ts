@@ -86,6 +86,8 @@ export const custodyScenes: Scene[] = [
       await phone.press('Set pattern');
       await phone.choose('2-2-3');
       await capture('pattern');
+      await phone.getButton(/^Send to/).scrollIntoViewIfNeeded();
+      await capture('pattern-effects');
       await phone.choose('Custom');
       await capture('pattern-custom');
       await phone.press('More patterns');
@@ -99,6 +101,9 @@ export const custodyScenes: Scene[] = [
       await phone.getDay('Friday 15 January').click();
       await phone.getDay('Saturday 16 January').click();
       await capture('override');
+      await phone.press('More options');
+      await phone.getButton(/^Send to/).scrollIntoViewIfNeeded();
+      await capture('override-options');
       await phone.press('Close');
       await phone.press('Discard');
       await phone.press('Add to the calendar');

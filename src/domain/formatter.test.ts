@@ -49,3 +49,13 @@ it('keeps Gregorian dates in a locale with another default calendar', () => {
 it('follows a 24-hour clock setting', () => {
   expect(createFormatter({ uses24HourClock: true }).formatTime('18:00')).toBe('18:00');
 });
+
+it('joins a time to its day period with a no-break space', () => {
+  expect(createFormatter().formatTime('18:00')).toBe('6:00\u00A0pm');
+});
+
+it('shows the year once for a range within another year', () => {
+  expect(createFormatter().formatDateRange({ from: '2029-03-30', to: '2029-04-01' })).toBe(
+    '30 Mar – 1 Apr 2029',
+  );
+});

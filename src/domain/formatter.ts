@@ -7,6 +7,7 @@ import {
   type DateRange,
 } from './calendarDate';
 import { toInstant, toWallTime, type ClockTime, type WallTime, type Zone } from './familyTime';
+import { NO_BREAK_SPACE } from './text';
 
 export interface DeviceLocale {
   languageTag: string;
@@ -90,7 +91,7 @@ export class Formatter {
     );
   }
 
-  /** "22–23 Jan", "30 Jan – 2 Feb". */
+  /** "22–23 Jan", "30 Jan – 2 Feb 2029". */
   formatDateRange({ from, to }: DateRange): string {
     if (getYear(from) !== getYear(to))
       return [from, to].map((date) => this.formatDate(date, 'dayMonthYear')).join(' – ');
@@ -99,16 +100,23 @@ export class Formatter {
     const lastDayPattern = new RegExp(`\\b${getDayOfMonth(to)}\\b`, 'g');
     if (from.slice(0, 7) === to.slice(0, 7) && toText.match(lastDayPattern)?.length === 1)
       return toText.replace(lastDayPattern, `${getDayOfMonth(from)}–$&`);
-    return `${this.formatDate(from, 'dayMonth')} – ${toText}`;
+    const fromText = this.formatUtc('dayMonth:false', dateStyles.dayMonth, `${from}T12:00:00Z`);
+    return `${fromText} – ${toText}`;
   }
 
+  /** "6:00 pm", which never wraps. */
   formatTime(time: ClockTime): string {
     const hourCycle = this.locale.uses24HourClock ? 'h23' : 'h12';
     return this.formatUtc(
       'time',
       { hour: 'numeric', minute: '2-digit', hourCycle },
       `${FIRST_SUNDAY}T${time}:00Z`,
-    );
+    ).replace(/\s/g, NO_BREAK_SPACE);
+  }
+
+  /** False while the device's clock shows the family's time. */
+  isDeviceTimeDifferent(wallTime: WallTime): boolean {
+    return this.formatFamilyTime(wallTime) !== this.formatTime(wallTime.time);
   }
 
   /** The family's time, followed by the device's when that differs: "6:00 pm (1:00 pm your time)". */

@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00A0';
+
 /** Unicode code points, the unit of the server's limits. */
 export function countCharacters(text: string): number {
   return [...text].length;
@@ -11,6 +13,11 @@ export function joinNames(names: string[]): string {
 /** "1 night", "2 nights". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "2 nights", which never wraps after the number. */
+export function formatNightCount(count: number): string {
+  return formatCount(count, 'night').replace(' ', NO_BREAK_SPACE);
 }
 
 export function capitalize(text: string): string {

@@ -26,7 +26,7 @@ export function NativeTimeInput({ label, value, onChange, children }: TimeInputP
       aria-label={label}
       aria-valuetext={value}
       onPress={openPicker}
-      style={styles.button}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       {children}
     </Pressable>
@@ -35,4 +35,5 @@ export function NativeTimeInput({ label, value, onChange, children }: TimeInputP
 
 const styles = StyleSheet.create({
   button: { minHeight: 44, minWidth: 44, alignItems: 'flex-end', justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
 });

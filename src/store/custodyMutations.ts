@@ -10,9 +10,9 @@ const operationSuffixes = {
   holidayRules: 'HolidayRule',
 } as const;
 const decisionDescriptions = {
-  accept: 'Accepting a proposal',
-  decline: 'Declining a proposal',
-  withdraw: 'Withdrawing a proposal',
+  accept: 'Your answer to a proposal',
+  decline: 'Your answer to a proposal',
+  withdraw: 'Withdrawing your proposal',
 };
 
 /** The server reads the input fields of each record and ignores the rest. */

@@ -69,7 +69,7 @@ it('lists only the changed values of an edit', () => {
 it('keeps the values of a deleted record', () => {
   expect(
     describeEntry({ recordType: 'events', action: 'deleted', previous: buildEvent() }).values,
-  ).toContainEqual({ label: 'Time', text: '3:00 pm' });
+  ).toContainEqual({ label: 'Time', text: '3:00\u00A0pm' });
 });
 
 it('reports a changed PIN without its hash', () => {

@@ -1,4 +1,6 @@
-import { buildPatternDefinition, getPatternShare } from './patternPresets';
+import { createRange, listDates } from '../calendarDate';
+import { getPatternOwner } from './getPatternOwner';
+import { buildPatternDefinition, getContinuingChoices, getPatternShare } from './patternPresets';
 
 const defaults = {
   startDate: '2027-01-04',
@@ -28,3 +30,23 @@ it.each(['2027-01-04', '2027-01-11', '2028-06-05'])(
     expect(getPatternShare(build({ type: 'monthly_weekends', startDate }), 'B')).toBe(15);
   },
 );
+
+it.each([
+  { type: '2-2-5-5' },
+  { type: 'custom', customLetters: 'BBABAAABB' },
+  { type: 'alt_weekends', weekendNightCount: 3, midweekWeekday: 3 },
+  { type: 'alt_weekends', startDate: '2027-01-09' },
+  { type: 'alt_weekends', startDate: '2027-01-08', midweekWeekday: 1 },
+  { type: 'monthly_weekends', weekendOrdinals: [2, 4], midweekWeekday: 4 },
+])('continues %j with the same nights', (choices) => {
+  const getOtherId = (id) => (id === 'A' ? 'B' : 'A');
+  const listOwners = (pattern) =>
+    listDates(createRange('2027-06-16', 90)).map((date) => getPatternOwner(pattern, date));
+  const original = { ...build(choices), type: choices.type };
+  const { firstParentId, ...continuing } = getContinuingChoices(original, '2027-06-16', getOtherId);
+  expect(
+    listOwners(
+      buildPatternDefinition({ ...defaults, ...continuing }, firstParentId, getOtherId(firstParentId)),
+    ),
+  ).toEqual(listOwners(original));
+});

@@ -1,4 +1,12 @@
-import { createRange, getWeekday, listDates, type CalendarDate } from '../calendarDate';
+import {
+  addDays,
+  countDays,
+  createRange,
+  getNextWeekday,
+  getWeekday,
+  listDates,
+  type CalendarDate,
+} from '../calendarDate';
 import { FRIDAY, getPatternOwner, type PatternDefinition } from './getPatternOwner';
 import type { Pattern } from './types';
 
@@ -33,6 +41,9 @@ export interface PatternChoices {
   weekendOrdinals: number[];
   midweekWeekday: number | null;
 }
+
+/** Monday to Thursday. */
+export const midweekWeekdays = [1, 2, 3, 4];
 
 export function isWeekendPattern(type: PatternType): boolean {
   return type === 'alt_weekends' || type === 'monthly_weekends';
@@ -71,6 +82,35 @@ export function buildPatternDefinition(
       type === 'monthly_weekends'
         ? { parentId: parentBId, ordinals: [...weekendOrdinals].sort(), nightCount: weekendNightCount }
         : null,
+  };
+}
+
+/** The choices that continue `pattern` unchanged, starting with the cycle that contains `date`. */
+export function getContinuingChoices(
+  pattern: Pattern,
+  date: CalendarDate,
+  getOtherParentId: (parentId: string) => string,
+): Partial<PatternChoices> & { firstParentId: string } {
+  const { type, sequence, monthlyWeekends } = pattern;
+  const startDate = addDays(date, -(countDays(pattern.startDate, date) % sequence.length));
+  if (!isWeekendPattern(type)) {
+    const firstParentId = sequence[0] as string;
+    const customLetters = sequence.map((id) => (id === firstParentId ? 'A' : 'B')).join('');
+    return { type, startDate, firstParentId, customLetters };
+  }
+
+  const firstFriday = getNextWeekday(startDate, FRIDAY);
+  const weekendParentId = monthlyWeekends?.parentId ?? getPatternOwner(pattern, firstFriday);
+  const isWithWeekendParent = (night: CalendarDate): boolean =>
+    getPatternOwner(pattern, night) === weekendParentId;
+  return {
+    type,
+    startDate,
+    firstParentId: getOtherParentId(weekendParentId),
+    weekendNightCount: monthlyWeekends?.nightCount ?? (isWithWeekendParent(addDays(firstFriday, 2)) ? 3 : 2),
+    midweekWeekday:
+      midweekWeekdays.find((weekday) => isWithWeekendParent(getNextWeekday(startDate, weekday))) ?? null,
+    ...(monthlyWeekends && { weekendOrdinals: monthlyWeekends.ordinals }),
   };
 }
 

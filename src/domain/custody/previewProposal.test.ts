@@ -9,7 +9,8 @@ import {
 import { addDays, createRange, listDates } from '../calendarDate';
 import { countNights } from './countNights';
 import { getCustodyOwner } from './getCustodyOwner';
-import { getProposalEffect, previewSchedule } from './previewProposal';
+import { previewSchedule } from './previewProposal';
+import { getProposalEffect } from './proposalEffect';
 import { getProposalStatus } from './proposals';
 
 const TODAY = '2027-01-09';
@@ -96,6 +97,30 @@ describe('properties', () => {
   });
 });
 
+describe('previewSchedule', () => {
+  it('prefers the previewed override to an agreed one', () => {
+    const context = createContext({ overrides: [buildOverride('2027-01-16', '2027-01-16', 'A')] });
+    const records = [buildOverride('2027-01-16', '2027-01-16', 'B', proposedBySam)];
+    expect(
+      getCustodyOwner(previewSchedule(context, { kind: 'overrides', records }), 'mia', '2027-01-16'),
+    ).toBe('B');
+  });
+
+  it.each([
+    ['patterns', buildPattern('2027-01-11', undefined, proposedBySam)],
+    ['overrides', buildOverride('2027-01-16', '2027-01-16', 'B', proposedBySam)],
+    ['holidayRules', buildHolidayRule(proposedBySam)],
+  ])('reads no override of another month for a proposal of %s', (kind, proposed) => {
+    const readField = jest.fn(Reflect.get);
+    const oldOverride = new Proxy(buildOverride('2020-01-04', '2020-01-05', 'B'), { get: readField });
+    const context = createContext({ overrides: [oldOverride] });
+    getCustodyOwner(context.schedule, 'mia', TODAY);
+    readField.mockClear();
+    getProposalEffect(context, { kind, records: [proposed] });
+    expect(readField).not.toHaveBeenCalled();
+  });
+});
+
 describe('getProposalEffect', () => {
   const patterns = [buildPattern('2027-01-04')];
   const listReplacedIds = (existing, proposal) =>
@@ -109,6 +134,12 @@ describe('getProposalEffect', () => {
     expect(getProposalEffect(createContext({ patterns }), proposal).nightChanges).toEqual([
       { childIds: ['mia', 'leo'], deltasByParentId: { A: -2, B: 2 } },
     ]);
+  });
+
+  it('lists the nights that move when a pattern swaps every week', () => {
+    const proposal = { kind: 'patterns', records: [buildPattern('2027-01-11', undefined, proposedBySam)] };
+    const { movedDates } = getProposalEffect(createContext({ patterns }), proposal);
+    expect([movedDates[0], movedDates.length]).toEqual(['2027-01-11', 731]);
   });
 
   it('names the holiday that an override replaces', () => {

@@ -3,13 +3,14 @@ import {
   countDays,
   createDate,
   createRange,
+  getLaterDate,
   getYear,
   type CalendarDate,
   type DateRange,
 } from '../calendarDate';
 import type { Formatter } from '../formatter';
 import type { People } from '../people';
-import { formatCount, joinNames } from '../text';
+import { formatNightCount, joinNames } from '../text';
 import { getHandoverDetails } from './handovers';
 import { getAnchorDate, getHolidayOccurrence, LAST_OCCURRENCE, LEAP_YEAR } from './holidayDates';
 import type { HolidayTemplate } from './holidayTemplates';
@@ -18,9 +19,9 @@ import {
   previewPattern,
   previewSchedule,
   predictEffectiveFrom,
-  type NightChange,
   type PreviewContext,
 } from './previewProposal';
+import type { NightChange } from './proposalEffect';
 import type { ProposalContent } from './proposals';
 import type { HolidayAnchor, HolidayRule, Night, Override, Pattern, Schedule } from './types';
 
@@ -36,6 +37,12 @@ export const ordinalNames: Record<number, string> = {
 const PREVIEW_YEAR_COUNT = 3;
 
 type Stay = DateRange & Pick<Override, 'childIds' | 'startTime' | 'endTime'>;
+
+/** The terms of one record. `heading` tells it from the proposal's other records. */
+export interface Terms {
+  heading?: string;
+  lines: string[];
+}
 
 /** Words the schedule's records for one reader. */
 export class ProposalText {
@@ -72,23 +79,20 @@ export class ProposalText {
     return proposal.records.length > 1 ? 'Exchange' : this.describeOverrideDates(proposal.records[0]);
   }
 
-  /** Every term that accepting would agree to, one line each. */
-  listTerms(proposal: ProposalContent): string[] {
-    if (proposal.kind === 'patterns') return this.listPatternTerms(proposal.records[0]);
-    if (proposal.kind === 'holidayRules')
-      return proposal.records.map((rule) => this.describeHolidayTerms(rule));
+  /** Every term that accepting would agree to. */
+  listTerms(proposal: ProposalContent): Terms[] {
+    if (proposal.kind === 'patterns') return [{ lines: this.listPatternTerms(proposal.records[0]) }];
+    if (proposal.kind === 'holidayRules') return proposal.records.map((rule) => this.getHolidayTerms(rule));
 
-    const schedule =
-      proposal.records[0].status === 'proposed'
-        ? previewSchedule(this.context, proposal)
-        : this.context.schedule;
-    return proposal.records.flatMap((override) => [
-      ...(proposal.records.length > 1 || (override.name && override.status === 'proposed')
-        ? [this.describeOverrideDates(override)]
-        : []),
-      this.describeStay(override, schedule),
-      ...this.listScopeTerms(override),
-    ]);
+    const isOpen = proposal.records[0].status === 'proposed';
+    const schedule = isOpen ? previewSchedule(this.context, proposal) : this.context.schedule;
+    return proposal.records.map((override) => ({
+      heading:
+        proposal.records.length > 1 || (isOpen && override.name)
+          ? this.describeOverrideDates(override)
+          : undefined,
+      lines: [this.describeStay(override, schedule), ...this.listScopeTerms(override)],
+    }));
   }
 
   /** "Friday 6:00 pm to Sunday 6:00 pm, 2 nights". A stay of a week or more names its dates. */
@@ -101,7 +105,7 @@ export class ProposalText {
       const wallTime = { date, time: time ?? getHandoverDetails(schedule, childIds[0] ?? '', date).time };
       return `${this.formatter.formatDate(date, nightCount < 7 ? 'weekday' : 'short')} ${this.formatter.formatFamilyTime(wallTime)}`;
     };
-    return `${formatBoundary(from, startTime)} to ${formatBoundary(addDays(to, 1), endTime)}, ${formatCount(nightCount, 'night')}`;
+    return `${formatBoundary(from, startTime)} to ${formatBoundary(addDays(to, 1), endTime)}, ${formatNightCount(nightCount)}`;
   }
 
   /** "4th Thursday of November", "25 December", "Easter Sunday". */
@@ -112,10 +116,13 @@ export class ProposalText {
     return `${ordinalNames[anchor.occurrence]} ${this.formatter.formatWeekday(anchor.weekday)} of ${month}`;
   }
 
-  /** "24–25 Dec this year". */
+  /** "Next: 24–25 Dec". */
   describeTemplate({ anchor, offsetDays, nightCount }: HolidayTemplate): string {
-    const firstNight = addDays(getAnchorDate(anchor, getYear(this.context.today)), offsetDays);
-    return `${this.formatter.formatDateRange(createRange(firstNight, nightCount))} this year`;
+    const { today } = this.context;
+    const getRange = (year: number): DateRange =>
+      createRange(addDays(getAnchorDate(anchor, year), offsetDays), nightCount);
+    const thisYear = getRange(getYear(today));
+    return `Next: ${this.formatter.formatDateRange(thisYear.to < today ? getRange(getYear(today) + 1) : thisYear)}`;
   }
 
   /** "Even years with you, odd years with Sam". */
@@ -126,15 +133,20 @@ export class ProposalText {
       : `Even years with ${even}, odd years with ${odd}`;
   }
 
-  /** The rule's next three occurrences. */
+  /** The rule's next three occurrences, without the nights before it takes effect. */
   listOccurrences(rule: HolidayRule): (DateRange & { parentId: string; stayText: string })[] {
     const { today } = this.context;
+    const effectiveFrom = this.getEffectiveFrom(rule);
     return Array.from({ length: PREVIEW_YEAR_COUNT + 2 }, (_, index) =>
       getHolidayOccurrence(rule, getYear(today) - 1 + index),
     )
-      .filter(({ to }) => to >= today)
+      .filter(({ to }) => to >= getLaterDate(today, effectiveFrom))
       .slice(0, PREVIEW_YEAR_COUNT)
-      .map((occurrence) => ({ ...occurrence, stayText: this.describeStay({ ...rule, ...occurrence }) }));
+      .map(({ from, to, parentId }) => {
+        const range = { from: getLaterDate(from, effectiveFrom), to };
+        const startTime = range.from === from ? rule.startTime : null;
+        return { ...range, parentId, stayText: this.describeStay({ ...rule, ...range, startTime }) };
+      });
   }
 
   /** "You −2 nights · Sam +2 nights". */
@@ -142,9 +154,19 @@ export class ProposalText {
     const changedParents = this.people.parents.filter(({ id }) => deltasByParentId[id]);
     const parts = changedParents.map(({ id, label }) => {
       const delta = deltasByParentId[id] ?? 0;
-      return `${label} ${delta > 0 ? '+' : '−'}${formatCount(Math.abs(delta), 'night')}`;
+      return `${label} ${delta > 0 ? '+' : '−'}${formatNightCount(Math.abs(delta))}`;
     });
     return parts.join(' · ') || 'No change to anyone’s number of nights';
+  }
+
+  /** "364 nights change home, from Mon 11 Jan". */
+  describeMovedNights(movedDates: CalendarDate[]): string {
+    const [firstDate] = movedDates;
+    if (!firstDate) return '';
+    const dateText = this.formatter.formatDate(firstDate, 'short');
+    return movedDates.length === 1
+      ? `1 night changes home, on ${dateText}`
+      : `${formatNightCount(movedDates.length)} change home, from ${dateText}`;
   }
 
   /** Names the record that decides a night: "the Christmas holiday (24–25 Dec)". */
@@ -186,7 +208,7 @@ export class ProposalText {
       ({ weekday, time }) => `${formatter.formatWeekday(weekday)} ${formatter.formatTime(time)}`,
     );
     return [
-      `${patternNames[pattern.type]}, from ${formatter.formatDate(effectiveFrom, 'short')}`,
+      `${status === 'proposed' ? `${patternNames[pattern.type]}, from` : 'From'} ${formatter.formatDate(effectiveFrom, 'short')}`,
       effectiveFrom === startDate
         ? ''
         : `Counted from ${formatter.formatDate(startDate, 'short')}; earlier nights don’t change`,
@@ -196,16 +218,23 @@ export class ProposalText {
     ].filter(Boolean);
   }
 
-  private describeHolidayTerms(rule: HolidayRule): string {
+  private getEffectiveFrom({ effectiveFrom, startDate }: HolidayRule): CalendarDate {
+    return effectiveFrom ?? predictEffectiveFrom(this.context, startDate);
+  }
+
+  private getHolidayTerms(rule: HolidayRule): Terms {
     if (rule.endsRuleId) {
-      const endDate = rule.effectiveFrom ?? predictEffectiveFrom(this.context, rule.startDate);
-      return `${rule.name} no longer applies from ${this.formatter.formatDate(endDate, 'short')}`;
+      const endDate = this.formatter.formatDate(this.getEffectiveFrom(rule), 'short');
+      return { lines: [`${rule.name} no longer applies from ${endDate}`] };
     }
-    const stayText = this.listOccurrences(rule)[0]?.stayText ?? '';
-    return [
-      `${rule.name} (${this.describeAnchor(rule.anchor)}): ${stayText}`,
-      this.describeAlternation(rule),
-      ...this.listScopeTerms(rule),
-    ].join('. ');
+    const anchorText = this.describeAnchor(rule.anchor);
+    return {
+      heading: anchorText.startsWith(rule.name) ? rule.name : `${rule.name} (${anchorText})`,
+      lines: [
+        this.listOccurrences(rule)[0]?.stayText ?? '',
+        this.describeAlternation(rule),
+        ...this.listScopeTerms(rule),
+      ],
+    };
   }
 }

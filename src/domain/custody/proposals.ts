@@ -16,15 +16,18 @@ export type ProposalContent =
 export type Proposal = ProposalContent & { id: string };
 export type ProposalStatus = Pattern['status'] | 'expired';
 
-function groupRecords<TRecord extends Pattern | Override | HolidayRule>(
+type ProposalRecord = Pattern | Override | HolidayRule;
+
+export const getProposalId = ({ id, groupId }: ProposalRecord): string => groupId ?? id;
+
+function groupRecords<TRecord extends ProposalRecord>(
   records: TRecord[],
 ): { id: string; records: NonEmpty<TRecord> }[] {
-  const orderedRecords = sortBy(records, (record) =>
-    'from' in record ? record.from : 'name' in record ? record.name : '',
-  );
-  return [...groupBy(orderedRecords, (record) => record.groupId ?? record.id)].map(([id, group]) => ({
+  const getOrderKey = (record: TRecord): string =>
+    'from' in record ? record.from : 'name' in record ? record.name : '';
+  return [...groupBy(records, getProposalId)].map(([id, group]) => ({
     id,
-    records: group,
+    records: group.length > 1 ? (sortBy(group, getOrderKey) as NonEmpty<TRecord>) : group,
   }));
 }
 
@@ -40,15 +43,24 @@ function buildProposals({ patterns, overrides, holidayRules }: Schedule): Propos
 /** Every proposal, the latest first. */
 export const listProposals = memoizeByReference(buildProposals);
 
-const listUnanswered = memoizeByReference((schedule: Schedule) => {
-  const isUnanswered = ({ status }: { status: string }): boolean => status === 'proposed';
-  const { patterns, overrides, holidayRules } = schedule;
+function listMatchingProposals(
+  { patterns, overrides, holidayRules }: Schedule,
+  isMatch: (record: ProposalRecord) => boolean,
+): Proposal[] {
   return buildProposals({
-    patterns: patterns.filter(isUnanswered),
-    overrides: overrides.filter(isUnanswered),
-    holidayRules: holidayRules.filter(isUnanswered),
+    patterns: patterns.filter(isMatch),
+    overrides: overrides.filter(isMatch),
+    holidayRules: holidayRules.filter(isMatch),
   });
-});
+}
+
+export function findProposal(schedule: Schedule, id: string): Proposal | undefined {
+  return listMatchingProposals(schedule, (record) => getProposalId(record) === id)[0];
+}
+
+const listUnanswered = memoizeByReference((schedule: Schedule) =>
+  listMatchingProposals(schedule, ({ status }) => status === 'proposed'),
+);
 
 export function getProposalStatus(proposal: ProposalContent, now: WallTime): ProposalStatus {
   const { status, replyBy } = proposal.records[0];

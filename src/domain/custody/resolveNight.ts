@@ -1,8 +1,9 @@
 import {
-  getYear,
-  getYearRange,
+  addDays,
   getLaterDate,
-  listDates,
+  getMonth,
+  getYear,
+  isInRange,
   type CalendarDate,
   type DateRange,
 } from '../calendarDate';
@@ -22,62 +23,90 @@ function listAccepted<TRecord extends Pattern | Override | HolidayRule>(records:
 }
 
 const getAcceptedPatterns = memoizeByReference(listAccepted<Pattern>);
-const getAcceptedOverrides = memoizeByReference(listAccepted<Override>);
 const getAcceptedHolidayRules = memoizeByReference(listAccepted<HolidayRule>);
 
 /** The first night that `rule` no longer decides, if its end has been agreed. */
-export function findHolidayRuleEnd({ holidayRules }: Schedule, rule: HolidayRule): CalendarDate | undefined {
+export function findHolidayRuleEnd(holidayRules: HolidayRule[], rule: HolidayRule): CalendarDate | undefined {
   const ends = getAcceptedHolidayRules(holidayRules).filter((other) => other.endsRuleId === rule.id);
   return ends.map((end) => end.effectiveFrom as CalendarDate).sort()[0];
 }
 
-/** The nights of one year that an override or a holiday decides, by date, in order of precedence. */
-function listExceptions(schedule: Schedule, year: number): Map<CalendarDate, Night[]> {
-  const yearRange = getYearRange(year);
-  const nightsByDate = new Map<CalendarDate, Night[]>();
-
-  function addNights(
-    night: Night & { range: DateRange },
-    effectiveFrom = night.range.from,
-    endDate?: CalendarDate,
-  ): void {
-    if (night.range.to < yearRange.from || night.range.from > yearRange.to) return;
-    for (const date of listDates({
-      from: getLaterDate(night.range.from, effectiveFrom),
-      to: night.range.to,
-    })) {
-      if (!endDate || date < endDate) nightsByDate.set(date, [...(nightsByDate.get(date) ?? []), night]);
-    }
-  }
-
-  for (const record of getAcceptedOverrides(schedule.overrides)) {
-    addNights({ kind: 'overrides', record, parentId: record.parentId, range: record });
-  }
-  for (const record of getAcceptedHolidayRules(schedule.holidayRules).filter((rule) => !rule.endsRuleId)) {
-    for (const anchorYear of [year - 1, year, year + 1]) {
-      const range = getHolidayOccurrence(record, anchorYear);
-      addNights(
-        { kind: 'holidayRules', record, parentId: range.parentId, range },
-        record.effectiveFrom as CalendarDate,
-        findHolidayRuleEnd(schedule, record),
-      );
-    }
-  }
-  return nightsByDate;
+/** The dates on which an override or one year's holiday is in effect. */
+interface Exception extends DateRange {
+  night: Night;
 }
 
-const getExceptionCache = memoizeByReference<Schedule, Map<number, Map<CalendarDate, Night[]>>>(
-  () => new Map(),
+/** Keyed by `getMonthNumber`. Each month's exceptions are in order of precedence. */
+type ExceptionIndex = Map<number, Exception[]>;
+
+const getMonthNumber = (date: CalendarDate): number => 12 * getYear(date) + getMonth(date) - 1;
+
+function indexByMonth(exceptions: Exception[]): ExceptionIndex {
+  const index: ExceptionIndex = new Map();
+  for (const exception of exceptions) {
+    const lastMonth = getMonthNumber(exception.to);
+    for (let month = getMonthNumber(exception.from); month <= lastMonth; month++)
+      index.set(month, [...(index.get(month) ?? []), exception]);
+  }
+  return index;
+}
+
+const indexOverrides = memoizeByReference((overrides: Override[]) =>
+  indexByMonth(
+    listAccepted(overrides).map((record) => ({
+      from: record.from,
+      to: record.to,
+      night: { kind: 'overrides', record, parentId: record.parentId, range: record },
+    })),
+  ),
 );
 
+/** A holiday can reach into `year` from the year before or after. */
+function indexHolidays(holidayRules: HolidayRule[], year: number): ExceptionIndex {
+  const rules = getAcceptedHolidayRules(holidayRules).filter((rule) => !rule.endsRuleId);
+  return indexByMonth(
+    rules.flatMap((record) => {
+      const endDate = findHolidayRuleEnd(holidayRules, record);
+      return [year - 1, year, year + 1].map((anchorYear) => {
+        const range = getHolidayOccurrence(record, anchorYear);
+        return {
+          from: getLaterDate(range.from, record.effectiveFrom as CalendarDate),
+          to: endDate && endDate <= range.to ? addDays(endDate, -1) : range.to,
+          night: { kind: 'holidayRules', record, parentId: range.parentId, range },
+        };
+      });
+    }),
+  );
+}
+
+const getHolidayIndexesByYear = memoizeByReference<HolidayRule[], Map<number, ExceptionIndex>>(
+  () => new Map(),
+);
+const getExceptionsByMonth = memoizeByReference<Schedule, ExceptionIndex>(() => new Map());
+
+/** The indexes belong to the record arrays, so a schedule shares them with its previews. */
+function listExceptions(
+  { previewedOverrides, overrides, holidayRules }: Schedule,
+  month: number,
+): Exception[] {
+  const year = Math.floor(month / 12);
+  const holidayIndexes = getHolidayIndexesByYear(holidayRules);
+  if (!holidayIndexes.has(year)) holidayIndexes.set(year, indexHolidays(holidayRules, year));
+  return [
+    previewedOverrides && indexOverrides(previewedOverrides),
+    indexOverrides(overrides),
+    holidayIndexes.get(year),
+  ].flatMap((index) => index?.get(month) ?? []);
+}
+
 function findException(schedule: Schedule, childId: string, date: CalendarDate): Night | undefined {
-  const exceptionsByYear = getExceptionCache(schedule);
-  const year = getYear(date);
-  if (!exceptionsByYear.has(year)) exceptionsByYear.set(year, listExceptions(schedule, year));
-  return exceptionsByYear
-    .get(year)
-    ?.get(date)
-    ?.find((night) => night.record.childIds.includes(childId));
+  const exceptionsByMonth = getExceptionsByMonth(schedule);
+  const month = getMonthNumber(date);
+  if (!exceptionsByMonth.has(month)) exceptionsByMonth.set(month, listExceptions(schedule, month));
+  return exceptionsByMonth
+    .get(month)
+    ?.find((exception) => isInRange(date, exception) && exception.night.record.childIds.includes(childId))
+    ?.night;
 }
 
 /** The pattern in effect for the child on `date`, whether or not an exception covers that night. */

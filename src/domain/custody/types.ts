@@ -11,6 +11,8 @@ export interface Schedule {
   patterns: Pattern[];
   overrides: Override[];
   holidayRules: HolidayRule[];
+  /** Set in a preview. They precede `overrides`, which stays the same array and so keeps its index. */
+  previewedOverrides?: Override[];
 }
 
 /** Who has a night, and the record that decides it. `range` is the whole override or that year's holiday. */

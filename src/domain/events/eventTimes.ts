@@ -13,7 +13,7 @@ export interface EventWallTimes {
 }
 
 const MIDNIGHT = '00:00';
-const ALL_DAY_ANCHOR_TIME = '09:00';
+export const ALL_DAY_ANCHOR_TIME = '09:00';
 
 /** An all-day event stores its dates as midnight UTC, so no time zone moves them. */
 export function toEventWallTimes({ start, end, allDay }: EventTimes, zone: Zone): EventWallTimes {

@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { ParentAvatar } from '../../components/ParentAvatar';
 import { countDays } from '../../domain/calendarDate';
 import { findNextHandover, type SharedHandover } from '../../domain/custody/handovers';
-import { formatCount } from '../../domain/text';
+import { formatNightCount } from '../../domain/text';
 import { usePeople, useSchedule } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
 
@@ -25,7 +25,8 @@ export function HandoverRow({ handover, hasDate, onPress }: HandoverRowProps): R
   const returnDates = new Set(childIds.map((childId) => findNextHandover(schedule, childId, handover)?.date));
   const [returnDate] = returnDates;
   const stayText =
-    returnDate && returnDates.size === 1 ? ` for ${formatCount(countDays(date, returnDate), 'night')}` : '';
+    returnDate && returnDates.size === 1 ? ` for ${formatNightCount(countDays(date, returnDate))}` : '';
+  const [singularVerb, pluralVerb] = toParent.isMe ? ['comes', 'come'] : ['goes', 'go'];
 
   return (
     <ListRow
@@ -37,7 +38,7 @@ export function HandoverRow({ handover, hasDate, onPress }: HandoverRowProps): R
         </Row>
       }
       title={`Handover ${hasDate ? `${formatter.formatOnDate(date).replace(/^on /, '')}, ` : 'at '}${formatter.formatFamilyTime(handover)}`}
-      detail={`${people.formatChildNames(childIds)} ${childIds.length > 1 ? 'go' : 'goes'} to ${toParent.objectLabel}${stayText}${location && ` · ${location}`}`}
+      detail={`${people.formatChildNames(childIds)} ${childIds.length > 1 ? pluralVerb : singularVerb} to ${toParent.objectLabel}${stayText}${location && ` · ${location}`}`}
       onPress={onPress}
     />
   );

@@ -6,6 +6,7 @@ import { ChildrenRow } from '../../components/form/ChildrenRow';
 import { FormSheet } from '../../components/form/FormSheet';
 import { FormTextField } from '../../components/form/FormTextField';
 import { SubmitButton } from '../../components/form/SubmitButton';
+import { useFamilyZoneHint } from '../../components/form/useFamilyZoneHint';
 import {
   createEventDraft,
   getDefaultStart,
@@ -30,6 +31,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
   const hasChildren = usePeople().children.length > 0;
   const zone = useZone();
   const now = useNow();
+  const zoneHint = useFamilyZoneHint();
   // The version that the form opened with: a change that arrives meanwhile is not sent back as this user's.
   const [event] = useState(useRecord('events', route.params?.eventId));
   const following = useFollowingEvents(event);
@@ -54,7 +56,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
   });
 
   return (
-    <FormSheet title={event ? 'Edit event' : 'New event'} control={control}>
+    <FormSheet title={event ? 'Edit event' : 'New event'} subtitle={zoneHint} control={control}>
       {following.length > 0 && (
         <Controller
           control={control}

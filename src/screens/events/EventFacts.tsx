@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { ParentAvatar } from '../../components/ParentAvatar';
 import { SyncBadge } from '../../components/SyncBadge';
 import { formatEventTime, getEventCustody, reminderOffsetOptions } from '../../domain/events/eventText';
-import type { FamilyEvent } from '../../domain/events/eventTimes';
+import { ALL_DAY_ANCHOR_TIME, type FamilyEvent } from '../../domain/events/eventTimes';
 import { formatCount, joinNames } from '../../domain/text';
 import { usePeople, useSchedule } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
@@ -52,7 +52,7 @@ export function EventFacts({ event }: { event: FamilyEvent }): ReactElement {
           title={offsetLabels.length > 0 ? `${joinNames(offsetLabels)} before` : 'No reminder'}
           detail={
             event.allDay && offsetLabels.length > 0
-              ? `Counted from ${formatter.formatTime('09:00')}`
+              ? `Counted from ${formatter.formatTime(ALL_DAY_ANCHOR_TIME)}`
               : undefined
           }
         />

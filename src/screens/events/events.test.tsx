@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildEvent } from '../../../test/eventFactories';
-import { buildPattern, buildRecord } from '../../../test/factories';
+import { britishLocale, buildPattern, buildRecord } from '../../../test/factories';
 import { advanceTime, fill, press, renderApp } from '../../../test/renderApp';
 import { createTestNotificationService } from '../../../test/services/createTestNotificationService';
 
@@ -30,6 +30,12 @@ describe('event editor', () => {
     await press('Add event');
     expect(screen.getByText('The end can’t be before the start.')).toBeOnTheScreen();
     expect(findRequest('POST /events')).toBeUndefined();
+  });
+
+  it("names the family's time zone to a parent who is elsewhere", async () => {
+    const getLocale = () => ({ ...britishLocale, timeZone: 'America/New_York' });
+    await openNewEvent({ services: { ...createTestServices(), getLocale } });
+    expect(screen.getByText('Times are in London time.')).toBeOnTheScreen();
   });
 
   it('sends the occurrences of a repeat', async () => {
@@ -72,10 +78,15 @@ describe('event editor', () => {
 });
 
 describe('event screen', () => {
-  it('names who has the children before the handover, and who last changed the event', async () => {
+  it('names who has the children before the handover', async () => {
     await renderApp({ records: { patterns: [buildPattern('2027-01-02')], events: [buildEvent()] } });
     await press(/^Dentist/);
     expect(screen.getByText('With you at that time')).toBeOnTheScreen();
+  });
+
+  it('names who last changed the event', async () => {
+    await renderApp({ records: { events: [buildEvent()] } });
+    await press(/^Dentist/);
     expect(screen.getByText(/^Last changed by Sam/)).toBeOnTheScreen();
   });
 

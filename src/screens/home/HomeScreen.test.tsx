@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildOverride, buildPattern, proposedBySam } from '../../../test/factories';
+import { buildFamilyRecords, buildOverride, buildPattern, proposedBySam } from '../../../test/factories';
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
 
 const HOUR_MS = 3_600_000;
@@ -38,6 +38,14 @@ it('shows each child when they are apart', async () => {
     records: { patterns, overrides: [buildOverride('2027-01-09', '2027-01-09', 'A', { childIds: ['leo'] })] },
   });
   expect(screen.getAllByText(/^(Mia is with Sam|Leo is with you)$/)).toHaveLength(2);
+});
+
+it('tells the inviter that the co-parent joined', async () => {
+  const [alex, sam] = buildFamilyRecords().parents;
+  await renderApp({
+    records: { parents: [alex, { ...sam, invitedBy: 'A', joinedAt: '2027-01-09T08:00:00.000Z' }] },
+  });
+  expect(screen.getByRole('button', { name: 'That isn’t my co-parent' })).toBeOnTheScreen();
 });
 
 it('marks a queued decision "Waiting to sync" and leaves the proposal open', async () => {

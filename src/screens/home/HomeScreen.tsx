@@ -11,10 +11,12 @@ import { BalanceTile } from '../expenses/BalanceTile';
 import { DeletedChildren } from '../family/DeletedChildren';
 import { FormerParentNotices } from '../family/FormerParentNotices';
 import { InviteRow } from '../family/InviteRow';
+import { UndoJoinCard } from '../family/UndoJoinCard';
 import { UnreadTile } from '../messages/UnreadTile';
 import { TodayMoodsTile } from '../moods/TodayMoodsTile';
 import { NextPackingTile } from '../packing/NextPackingTile';
 import { DueReminders } from '../reminders/DueReminders';
+import { NotificationOffer } from '../reminders/NotificationOffer';
 import { TodayRoutines } from '../routines/TodayRoutines';
 import { TimezoneProposalCard } from '../settings/TimezoneProposalCard';
 import { HomeHeader } from './HomeHeader';
@@ -34,6 +36,7 @@ export function HomeScreen(): ReactElement {
           <InviteRow />
         </RowGroup>
       )}
+      <UndoJoinCard />
       <TileGrid>
         <UnreadTile />
         <BalanceTile />
@@ -42,6 +45,7 @@ export function HomeScreen(): ReactElement {
       </TileGrid>
       <TodayEvents />
       <DueReminders />
+      <NotificationOffer />
       <TodayRoutines />
     </Screen>
   );

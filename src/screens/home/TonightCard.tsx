@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/Card';
 import { Emoji } from '../../components/Emoji';
@@ -13,6 +14,7 @@ import { getCustodyOwner } from '../../domain/custody/getCustodyOwner';
 import { usePeople, useSchedule } from '../../hooks/useFamily';
 import { useFormatter, useNow } from '../../hooks/useFamilyTime';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
+import { spacing } from '../../theme';
 import { WeekStrip } from './WeekStrip';
 
 interface Outlook {
@@ -41,6 +43,39 @@ function useOutlooks(): Outlook[] {
       childIds: group.map(({ childId }) => childId),
     }));
   }, [people, schedule, now]);
+}
+
+function HandoverLine({
+  text,
+  location,
+  dayCount,
+}: {
+  text: string;
+  location: string;
+  dayCount: number;
+}): ReactElement {
+  return (
+    <Row gap="sm">
+      <Icon name="swap-horizontal" size={18} color="onDarkHighlight" />
+      <Column gap="none" isFlexible>
+        <View style={styles.handover}>
+          <AppText variant="label" color="onDark">
+            {text}
+          </AppText>
+          {dayCount > 1 && (
+            <AppText variant="subhead" color="onDarkSecondary">
+              in {dayCount} days
+            </AppText>
+          )}
+        </View>
+        {location ? (
+          <AppText variant="detail" color="onDarkSecondary">
+            {location}
+          </AppText>
+        ) : null}
+      </Column>
+    </Row>
+  );
 }
 
 function OutlookCard({ childIds, status, nights }: Outlook): ReactElement {
@@ -87,24 +122,7 @@ function OutlookCard({ childIds, status, nights }: Outlook): ReactElement {
         </Column>
         <WeekStrip nights={nights} />
         {nextHandover && (
-          <Row gap="sm">
-            <Icon name="swap-horizontal" size={18} color="onDarkHighlight" />
-            <Column gap="none" isFlexible>
-              <AppText variant="label" color="onDark">
-                {handoverText}
-              </AppText>
-              {nextHandover.location ? (
-                <AppText variant="detail" color="onDarkSecondary">
-                  {nextHandover.location}
-                </AppText>
-              ) : null}
-            </Column>
-            {(sleepCount ?? 0) > 1 && (
-              <AppText variant="subhead" color="onDarkSecondary" maxFontSizeMultiplier={1.3}>
-                in {sleepCount} days
-              </AppText>
-            )}
-          </Row>
+          <HandoverLine text={handoverText} location={nextHandover.location} dayCount={sleepCount ?? 0} />
         )}
       </HeroCard>
     </Touchable>
@@ -120,3 +138,12 @@ export function TonightCards(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  handover: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
+import { AddRow } from '../../components/AddRow';
 import { OlderRecordsFooter } from '../../components/OlderRecordsFooter';
 import { SectionHeader } from '../../components/SectionHeader';
 import { addDays } from '../../domain/calendarDate';
@@ -21,23 +21,19 @@ export function DayReminders({ date }: { date: string }): ReactElement {
     api.call('listReminders', { query: { ...bounds, cursor } }),
   );
   const reminders = listRemindersOn(useRecords('reminders'), date, useZone());
+  const isEmpty = reminders.length === 0 && history.status === 'complete';
+  const openEditor = (): void => navigation.navigate('ReminderEditor', { date });
 
   return (
     <>
       <SectionHeader
         title="Reminders"
-        action={{
-          title: 'Add',
-          label: 'Add a reminder',
-          onPress: () => navigation.navigate('ReminderEditor', { date }),
-        }}
+        action={isEmpty ? undefined : { title: 'Add', label: 'Add a reminder', onPress: openEditor }}
       />
       {reminders.length > 0 && <ReminderList reminders={reminders} />}
       <OlderRecordsFooter older={history} noun="reminders" />
-      {reminders.length === 0 && history.status === 'complete' && (
-        <AppText variant="subhead" color="textSecondary">
-          Nothing due on this day.
-        </AppText>
+      {isEmpty && (
+        <AddRow tone="violet" title="Nothing due on this day" detail="Add a reminder" onPress={openEditor} />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -6,6 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { useFamilySession, usePeople, useSchedule } from '../../hooks/useFamily';
+import { spacing } from '../../theme';
 
 /** For a parent who has something to be told about, but has not saved anything that asks for the permission. */
 export function NotificationOffer(): ReactElement | null {
@@ -17,7 +19,7 @@ export function NotificationOffer(): ReactElement | null {
     return null;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListRow
         leading={<IconTile icon="notifications" tone="warning" />}
         title="Turn on notifications"
@@ -36,3 +38,6 @@ export function NotificationOffer(): ReactElement | null {
     </Card>
   );
 }
+
+// The row has its own vertical padding.
+const styles = StyleSheet.create({ card: { paddingTop: spacing.xs, gap: 0 } });

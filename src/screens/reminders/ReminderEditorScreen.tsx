@@ -10,6 +10,7 @@ import { FormTextField } from '../../components/form/FormTextField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { TimeRow } from '../../components/form/TimeRow';
+import { useFamilyZoneHint } from '../../components/form/useFamilyZoneHint';
 import { getChangedFields } from '../../domain/collections';
 import { getDefaultStart } from '../../domain/events/eventDraft';
 import { toInstant, toWallTime, type WallTime } from '../../domain/familyTime';
@@ -33,6 +34,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
   const { me, coParent, hasCoParent } = usePeople();
   const zone = useZone();
   const now = useNow();
+  const zoneHint = useFamilyZoneHint();
   const [reminder] = useState(useRecord('reminders', route.params?.reminderId));
   const [isDeleted, setIsDeleted] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -43,7 +45,9 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
   });
   const { control } = form;
   const isOwner = !reminder || reminder.ownerId === me.id;
-  const sharedDetail = `You and ${hasCoParent ? coParent.displayName : 'your co-parent'} both see it and are reminded.`;
+  const sharedDetail = isOwner
+    ? `You and ${hasCoParent ? coParent.displayName : 'your co-parent'} both see it and are reminded.`
+    : 'Only the parent who added it can make it personal.';
 
   const save = useSubmit(form, async ({ text, shared, ...due }) => {
     const fields = { text: text.trim(), shared, dueAt: toInstant(due, zone) };
@@ -55,6 +59,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
   return (
     <FormSheet
       title={reminder ? 'Edit reminder' : 'New reminder'}
+      subtitle={zoneHint}
       control={control}
       isFinished={isDeleted && !isConfirming}
     >

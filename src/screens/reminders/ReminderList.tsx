@@ -11,10 +11,19 @@ import type { Reminder } from '../../domain/reminders';
 import { useFamilyScope, usePeople } from '../../hooks/useFamily';
 import { useFormatter, useNow } from '../../hooks/useFamilyTime';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
+import { playHaptic } from '../../services/haptics';
 import { updateReminder } from '../../store/reminderMutations';
 import { spacing, touchTarget } from '../../theme';
 
-function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
+interface ReminderListProps {
+  reminders: Reminder[];
+  onToggle?(reminderId: string): void;
+}
+
+function ReminderRow({
+  reminder,
+  onToggle,
+}: { reminder: Reminder } & Pick<ReminderListProps, 'onToggle'>): ReactElement {
   const navigation = useParentNavigation();
   const { engine } = useFamilyScope();
   const formatter = useFormatter();
@@ -26,13 +35,19 @@ function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const sharedText = owner.isMe ? 'Shared' : `Shared by ${owner.displayName}`;
   const detail = `${formatter.formatRelativeDate(due.date)}, ${formatter.formatFamilyTime(due)} · ${shared ? sharedText : 'Only you'}`;
 
+  function toggleDone(): void {
+    playHaptic('tap');
+    onToggle?.(id);
+    void updateReminder(engine, reminder, { done: !done });
+  }
+
   return (
     <Row gap="xs">
       <Touchable
         role="checkbox"
         aria-checked={done}
         label={`Done: ${text}`}
-        onPress={() => void updateReminder(engine, reminder, { done: !done })}
+        onPress={toggleDone}
         style={styles.toggle}
       >
         <Icon
@@ -65,11 +80,11 @@ function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   );
 }
 
-export function ReminderList({ reminders }: { reminders: Reminder[] }): ReactElement {
+export function ReminderList({ reminders, onToggle }: ReminderListProps): ReactElement {
   return (
     <RowGroup>
       {reminders.map((reminder) => (
-        <ReminderRow key={reminder.id} reminder={reminder} />
+        <ReminderRow key={reminder.id} reminder={reminder} onToggle={onToggle} />
       ))}
     </RowGroup>
   );

@@ -46,6 +46,12 @@ describe('reminders', () => {
     expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
   });
 
+  it('keeps a reminder on Home after it is ticked there', async () => {
+    await renderApp({ records: { reminders: [buildReminder()] } });
+    await press('Done: Sign the form', 'checkbox');
+    expect(screen.getByRole('checkbox', { name: 'Done: Sign the form' })).toBeChecked();
+  });
+
   it("cannot make the other parent's reminder personal", async () => {
     await openReminders([buildReminder({ ownerId: 'B', shared: true })]);
     await press(/^Sign the form/);

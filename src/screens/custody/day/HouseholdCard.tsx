@@ -9,8 +9,8 @@ import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import type { CalendarDate } from '../../../domain/calendarDate';
 import { groupBy } from '../../../domain/collections';
-import type { Household } from '../../../domain/custody/custodyStatus';
-import { getNightDate } from '../../../domain/custody/custodyStatus';
+import { getNightDate, type Household } from '../../../domain/custody/custodyStatus';
+import { getProposalId } from '../../../domain/custody/proposals';
 import { resolveNight } from '../../../domain/custody/resolveNight';
 import type { Night } from '../../../domain/custody/types';
 import { toWallTime } from '../../../domain/familyTime';
@@ -19,7 +19,7 @@ import { usePeople, useSchedule } from '../../../hooks/useFamily';
 import { useFormatter, useNow } from '../../../hooks/useFamilyTime';
 import { useProposalText } from '../../../hooks/useProposalText';
 import { useParentNavigation } from '../../../navigation/useParentNavigation';
-import { createThemedStyles, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '../../../theme';
 
 const sourceIcons = { patterns: 'repeat', overrides: 'swap-horizontal', holidayRules: 'gift' } as const;
 
@@ -29,7 +29,7 @@ function ReasonRow({ night, childNames }: { night: Night; childNames?: string })
   const people = usePeople();
   const formatter = useFormatter();
   const proposalText = useProposalText();
-  const { id, groupId = id, decidedAt, decidedBy, proposedBy = '' } = night.record;
+  const { decidedAt, decidedBy, proposedBy = '' } = night.record;
   const decisionDate = formatter.formatDate(toWallTime(decidedAt as string, formatter.zone).date, 'withYear');
   const agreement =
     decidedBy === proposedBy
@@ -38,9 +38,13 @@ function ReasonRow({ night, childNames }: { night: Night; childNames?: string })
   return (
     <ListRow
       leading={<IconTile icon={sourceIcons[night.kind]} />}
-      title={capitalize(proposalText.describeSource(night))}
+      title={
+        night.kind === 'patterns'
+          ? proposalText.getName({ kind: night.kind, records: [night.record] })
+          : capitalize(proposalText.describeSource(night))
+      }
       detail={childNames ? `${childNames} · ${agreement}` : agreement}
-      onPress={() => navigation.navigate('Proposal', { proposalId: groupId })}
+      onPress={() => navigation.navigate('Proposal', { proposalId: getProposalId(night.record) })}
     />
   );
 }
@@ -55,6 +59,7 @@ export function HouseholdCard({
   const styles = useStyles();
   const people = usePeople();
   const schedule = useSchedule();
+  const isLargeText = useIsLargeText();
   const nightDate = getNightDate(useNow());
   const names = people.formatChildNames(childIds);
   if (!parentId) {
@@ -84,7 +89,7 @@ export function HouseholdCard({
           </AppText>
           <Headline text={`${names} ${childIds.length > 1 ? 'are' : 'is'} with ${parent.objectLabel}`} />
         </Column>
-        <House size={84} color={parent.color} isOnColor />
+        {!isLargeText && <House size={84} color={parent.color} isOnColor />}
       </View>
       <RowGroup>
         {reasons.map((group) => (

@@ -60,7 +60,7 @@ export function AddHolidaysScreen(): ReactElement {
       // A new key opens the fields at the top, wherever the templates were scrolled to.
       key={draft ? 'fields' : 'templates'}
       title="Add holidays"
-      subtitle={draft ? 'They are accepted together.' : 'Pick a starting point; you can change it all.'}
+      subtitle={draft ? 'They repeat every year.' : 'Pick one, then adjust it.'}
       control={form.control}
     >
       {draft ? (

@@ -1,16 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildHolidayRule, buildPattern } from '../../../../test/factories';
 import { press, renderApp } from '../../../../test/renderApp';
 
-async function openFromCalendar(linkName, records = {}) {
+async function openHolidays(records = {}) {
   const app = await renderApp({ records: { patterns: [buildPattern('2027-01-04')], ...records } });
   await press('Calendar', 'tab');
-  await press(linkName);
+  await press(/^Holidays/);
   return app;
 }
 
 it('previews the next three years of a template', async () => {
-  await openFromCalendar(/^Holidays/);
+  await openHolidays();
   await press('Add a holiday');
   await press(/^Thanksgiving/);
   expect(
@@ -19,7 +19,7 @@ it('previews the next three years of a template', async () => {
 });
 
 it('sends several holidays as one proposal', async () => {
-  const { findRequest } = await openFromCalendar(/^Holidays/);
+  const { findRequest } = await openHolidays();
   await press('Add a holiday');
   await press(/^Easter/);
   await press('Add another holiday');
@@ -32,25 +32,10 @@ it('sends several holidays as one proposal', async () => {
 });
 
 it('proposes the end of a holiday', async () => {
-  const { findRequest } = await openFromCalendar(/^Holidays/, {
+  const { findRequest } = await openHolidays({
     holidayRules: [buildHolidayRule({ id: 'christmas' })],
   });
   await press('End Christmas');
   await press('Send to Sam');
   expect(findRequest('POST /holiday-rules/christmas/end')).toBeDefined();
-});
-
-it("reports each parent's nights for a month", async () => {
-  await openFromCalendar(/^Overnight report/);
-  await press('Month', 'radio');
-  expect(screen.getAllByText(/^(You|Sam): 14 nights$/)).toHaveLength(4);
-});
-
-it('refuses an exchange whose parts share a night', async () => {
-  await openFromCalendar('Add to the calendar');
-  await press(/^Exchange/);
-  for (const cell of screen.getAllByRole('button', { name: /^Friday,? 15 January/ }).slice(-2))
-    fireEvent.press(cell);
-  await press('Send to Sam');
-  expect(screen.getByText('The two parts of an exchange can’t share a night.')).toBeOnTheScreen();
 });

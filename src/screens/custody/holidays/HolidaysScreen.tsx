@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { EmptyState } from '../../../components/EmptyState';
@@ -29,7 +28,6 @@ function HolidayCard({ rule, canEnd }: { rule: HolidayRule; canEnd: boolean }): 
   const proposalText = useProposalText();
   const getDraftFields = useDraftFields();
   const [isConfirming, setIsConfirming] = useState(false);
-  const childIds = people.getChildren(rule.childIds).map(({ id }) => id);
 
   function proposeEnd(): Promise<void> {
     const id = services.createId();
@@ -53,19 +51,19 @@ function HolidayCard({ rule, canEnd }: { rule: HolidayRule; canEnd: boolean }): 
             {rule.name}
           </AppText>
           <AppText variant="detail" color="textSecondary">
-            {proposalText.describeAnchor(rule.anchor)} · {people.formatChildNames(childIds)}
+            {proposalText.describeAnchor(rule.anchor)} · {people.formatChildNames(rule.childIds)}
           </AppText>
         </Column>
+        {canEnd && (
+          <IconButton
+            variant="plain"
+            icon="trash-outline"
+            label={`End ${rule.name}`}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
       </Row>
       <HolidayOccurrences rule={rule} />
-      {canEnd && (
-        <Button
-          title="End this holiday"
-          label={`End ${rule.name}`}
-          variant="dangerText"
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
       <ConfirmSheet
         isVisible={isConfirming}
         title={`End ${rule.name}?`}
@@ -89,7 +87,7 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>): ReactEl
     (rule) =>
       rule.status === 'accepted' &&
       !rule.endsRuleId &&
-      !findHolidayRuleEnd(schedule, rule) &&
+      !findHolidayRuleEnd(schedule.holidayRules, rule) &&
       people.getChildren(rule.childIds).length > 0,
   );
   const addHolidays = (): void => navigation.navigate('AddHolidays');
@@ -99,7 +97,7 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>): ReactEl
       header={
         <ScreenHeader
           title="Holidays"
-          subtitle="They come before the usual pattern"
+          subtitle="They replace the pattern"
           onBack={navigation.goBack}
           actions={<IconButton icon="add" label="Add holidays" onPress={addHolidays} />}
         />

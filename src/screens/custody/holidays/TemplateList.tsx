@@ -45,9 +45,10 @@ export function TemplateList({
         <Fragment key={region}>
           <SectionHeader title={region} />
           <RowGroup>
-            {templates.map((template) => (
+            {templates.map(({ emoji, ...template }) => (
               <ListRow
                 key={template.name}
+                leading={<IconTile emoji={emoji} />}
                 title={template.name}
                 detail={proposalText.describeTemplate(template)}
                 onPress={() => onSelect(template, people.childIds)}

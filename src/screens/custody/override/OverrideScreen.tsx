@@ -7,7 +7,7 @@ import { Disclosure } from '../../../components/form/Disclosure';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { ParentRow } from '../../../components/form/ParentRow';
-import type { DateRange } from '../../../domain/calendarDate';
+import { listDates, type DateRange } from '../../../domain/calendarDate';
 import { getCustodyOwner } from '../../../domain/custody/getCustodyOwner';
 import type { ProposalContent } from '../../../domain/custody/proposals';
 import type { Override } from '../../../domain/custody/types';
@@ -20,10 +20,10 @@ import { LocationField, NoteField, ReplyByField, SendProposalButton } from '../p
 import { isValidRange, NightsField } from './NightsField';
 
 interface OverrideValues
-  extends
-    TermsValues,
-    Pick<Override, 'parentId' | 'childIds' | 'name' | 'startTime' | 'endTime' | 'handoverLocation'> {
+  extends TermsValues, Pick<Override, 'childIds' | 'name' | 'startTime' | 'endTime' | 'handoverLocation'> {
   nights: DateRange | null;
+  /** Null until the user chooses. */
+  parentId: string | null;
 }
 
 export function OverrideScreen({ route }: ScreenProps<'Override'>): ReactElement {
@@ -32,15 +32,12 @@ export function OverrideScreen({ route }: ScreenProps<'Override'>): ReactElement
   const getDraftFields = useDraftFields();
   const [id] = useState(useFamilyScope().services.createId);
   const date = route.params?.date;
-  const isAlreadyMine =
-    date !== undefined &&
-    people.childIds.every((childId) => getCustodyOwner(schedule, childId, date) === people.me.id);
 
   const form = useForm<OverrideValues>({
     defaultValues: {
       ...emptyTerms,
       nights: date ? { from: date, to: date } : null,
-      parentId: isAlreadyMine ? people.coParent.id : people.me.id,
+      parentId: null,
       childIds: people.childIds,
       name: '',
       startTime: null,
@@ -49,6 +46,12 @@ export function OverrideScreen({ route }: ScreenProps<'Override'>): ReactElement
     },
   });
   const values = useWatch({ control: form.control }) as OverrideValues;
+  const isAlreadyMine =
+    isValidRange(values.nights) &&
+    listDates(values.nights).every((night) =>
+      values.childIds.every((childId) => getCustodyOwner(schedule, childId, night) === people.me.id),
+    );
+  const parentId = values.parentId ?? (isAlreadyMine ? people.coParent.id : people.me.id);
   const draft = useMemo((): ProposalContent | null => {
     const { nights, name, handoverLocation, ...fields } = values;
     if (!isValidRange(nights)) return null;
@@ -59,12 +62,13 @@ export function OverrideScreen({ route }: ScreenProps<'Override'>): ReactElement
           ...fields,
           ...nights,
           ...getDraftFields(id, id, values),
+          parentId,
           name: name.trim(),
           handoverLocation: handoverLocation.trim(),
         },
       ],
     };
-  }, [values, id, getDraftFields]);
+  }, [values, parentId, id, getDraftFields]);
   const submit = useSubmitProposal(form, draft);
 
   return (
@@ -76,7 +80,7 @@ export function OverrideScreen({ route }: ScreenProps<'Override'>): ReactElement
             control={form.control}
             name="parentId"
             render={({ field }) => (
-              <ParentRow label="Staying with" value={field.value} onChange={field.onChange} />
+              <ParentRow label="Staying with" value={parentId} onChange={field.onChange} />
             )}
           />
           <Controller

@@ -60,12 +60,12 @@ export function PatternCard({
         style={styles.body}
       >
         <Row>
-          <Row gap="sm" isFlexible isWrapping style={styles.titles}>
+          <View style={styles.titles}>
             <AppText variant="rowTitle">{patternNames[type]}</AppText>
             <AppText variant="detail" color="textSecondary">
               {summaries[type]}
             </AppText>
-          </Row>
+          </View>
           <SelectionMark role="radio" isSelected={isSelected} />
         </Row>
         {type !== 'custom' && <NightStrip parentIds={listPreviewOwners(definition)} />}
@@ -90,6 +90,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { borderColor: colors.primary },
   body: { padding: spacing.md, gap: spacing.sm },
-  titles: { rowGap: 0 },
+  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   options: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
 }));

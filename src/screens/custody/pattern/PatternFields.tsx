@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
+import { AppText } from '../../../components/AppText';
 import { RowGroup } from '../../../components/Card';
 import { ChildrenRow } from '../../../components/form/ChildrenRow';
 import { DateRow } from '../../../components/form/DateRow';
 import { Disclosure } from '../../../components/form/Disclosure';
 import { ParentRow } from '../../../components/form/ParentRow';
 import { TimeRow } from '../../../components/form/TimeRow';
+import { useFamilyZoneHint } from '../../../components/form/useFamilyZoneHint';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { isWeekendPattern } from '../../../domain/custody/patternPresets';
 import { usePeople, useSchedule } from '../../../hooks/useFamily';
@@ -16,15 +18,22 @@ import { PatternTypes } from './PatternTypes';
 import type { PatternForm } from './usePatternForm';
 import { WeekdayTimes } from './WeekdayTimes';
 
-export function PatternFields({ form, values, draft, submit }: PatternForm): ReactElement {
+export function PatternFields({
+  form,
+  values,
+  draft,
+  submit,
+  copyCurrentPattern,
+}: PatternForm): ReactElement {
   const people = usePeople();
   const isReplacement = useSchedule().patterns.some(({ status }) => status === 'accepted');
+  const zoneHint = useFamilyZoneHint();
   const { control } = form;
   const getOtherId = (parentId: string): string => people.getOtherParent(parentId).id;
 
   return (
     <FormProvider {...form}>
-      <PatternTypes form={form} values={values} />
+      <PatternTypes form={form} values={values} copyCurrentPattern={copyCurrentPattern} />
       <RowGroup>
         <Controller
           control={control}
@@ -57,6 +66,11 @@ export function PatternFields({ form, values, draft, submit }: PatternForm): Rea
           render={({ field }) => <ChildrenRow value={field.value} onChange={field.onChange} />}
         />
       </RowGroup>
+      {zoneHint ? (
+        <AppText variant="detail" color="textSecondary">
+          {zoneHint}
+        </AppText>
+      ) : null}
       <Disclosure title="More options">
         <SectionHeader title="Handover time by weekday" />
         <Controller

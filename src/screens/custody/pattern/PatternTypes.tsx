@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Disclosure } from '../../../components/form/Disclosure';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
 import type { PatternDefinition } from '../../../domain/custody/getPatternOwner';
 import {
   buildPatternDefinition,
@@ -15,8 +16,14 @@ import { WeekendOptions } from './WeekendOptions';
 const basicTypes: PatternType[] = ['alt_week', '2-2-3', '2-2-5-5', 'custom'];
 const furtherTypes: PatternType[] = ['3-4-4-3', '4-3', 'alt_weekends', 'monthly_weekends'];
 
-export function PatternTypes({ form, values }: Pick<PatternForm, 'form' | 'values'>): ReactElement {
+export function PatternTypes({
+  form,
+  values,
+  copyCurrentPattern,
+}: Pick<PatternForm, 'form' | 'values' | 'copyCurrentPattern'>): ReactElement {
   const secondParentId = usePeople().getOtherParent(values.firstParentId).id;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hasFurtherTypes = isExpanded || furtherTypes.includes(values.type);
 
   function renderOptions(type: PatternType, definition: PatternDefinition): ReactNode {
     if (isWeekendPattern(type))
@@ -51,7 +58,30 @@ export function PatternTypes({ form, values }: Pick<PatternForm, 'form' | 'value
   return (
     <>
       {basicTypes.map(renderCard)}
-      <Disclosure title="More patterns">{furtherTypes.map(renderCard)}</Disclosure>
+      {hasFurtherTypes && furtherTypes.map(renderCard)}
+      {(copyCurrentPattern || !hasFurtherTypes) && (
+        <Row gap="none" isWrapping>
+          {copyCurrentPattern && (
+            <Button
+              title="Copy current"
+              label="Copy current pattern"
+              variant="text"
+              icon="copy-outline"
+              isFlexible
+              onPress={copyCurrentPattern}
+            />
+          )}
+          {!hasFurtherTypes && (
+            <Button
+              title="More patterns"
+              variant="text"
+              icon="chevron-down"
+              isFlexible
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+        </Row>
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { ChoiceRow } from '../../../components/form/ChoiceRow';
 import { Row } from '../../../components/Layout';
 import { Pill } from '../../../components/Pills';
 import { toggleItem } from '../../../domain/collections';
+import { midweekWeekdays } from '../../../domain/custody/patternPresets';
 import { ordinalNames } from '../../../domain/custody/proposalText';
 import { useFormatter } from '../../../hooks/useFamilyTime';
 import type { PatternValues } from './usePatternForm';
@@ -23,7 +24,7 @@ export function WeekendOptions({
   const formatter = useFormatter();
   const midweekChoices = [
     { value: null, label: 'None' },
-    ...[1, 2, 3, 4].map((weekday) => ({ value: weekday, label: formatter.formatWeekday(weekday) })),
+    ...midweekWeekdays.map((weekday) => ({ value: weekday, label: formatter.formatWeekday(weekday) })),
   ];
   return (
     <>

@@ -4,6 +4,8 @@ import { addDays, getWeekStart } from '../../../domain/calendarDate';
 import { DEFAULT_HANDOVER_TIME } from '../../../domain/custody/handovers';
 import {
   buildPatternDefinition,
+  getContinuingChoices,
+  listPreviewOwners,
   rotationLetters,
   type PatternChoices,
 } from '../../../domain/custody/patternPresets';
@@ -29,30 +31,48 @@ export interface PatternForm {
   values: PatternValues;
   draft: Extract<ProposalContent, { kind: 'patterns' }>;
   submit(): Promise<void>;
+  /** Fills the form with the pattern in effect, if there is one. */
+  copyCurrentPattern?(): void;
 }
 
-function useDefaultValues(): PatternValues {
+/** The values that continue the pattern in effect, unless it names a parent who has left. */
+function useCurrentValues(): Partial<PatternValues> | undefined {
   const people = usePeople();
   const schedule = useSchedule();
   const { today } = useFormatter();
-  const currentPatterns = people.childIds.map((childId) => findPattern(schedule, childId, today));
-  const unscheduledIds = people.childIds.filter((_id, index) => !currentPatterns[index]);
-  const currentPattern = currentPatterns.find(Boolean);
+  const pattern = people.childIds.map((childId) => findPattern(schedule, childId, today)).find(Boolean);
+  const isCurrentParent = (id: string): boolean => people.parents.some((parent) => parent.id === id);
+  if (!pattern || !listPreviewOwners(pattern).every(isCurrentParent)) return undefined;
+  return {
+    ...getContinuingChoices(pattern, today, (id) => people.getOtherParent(id).id),
+    handoverTime: pattern.handoverTime,
+    weekdayHandoverTimes: pattern.weekdayHandoverTimes,
+    handoverLocation: pattern.handoverLocation,
+  };
+}
+
+function useDefaultValues(current: Partial<PatternValues> | undefined): PatternValues {
+  const people = usePeople();
+  const schedule = useSchedule();
+  const { today } = useFormatter();
+  const unscheduledIds = people.childIds.filter((childId) => !findPattern(schedule, childId, today));
   const thisMonday = getWeekStart(today, MONDAY);
   return {
     ...emptyTerms,
     type: 'alt_week',
     // A first pattern covers tonight; a replacement starts next week.
     startDate: unscheduledIds.length > 0 ? thisMonday : addDays(thisMonday, 7),
-    childIds: unscheduledIds.length > 0 ? unscheduledIds : people.childIds,
     firstParentId: people.me.id,
     customLetters: rotationLetters.alt_week,
     weekendNightCount: 2,
     weekendOrdinals: [1, 3, 5],
     midweekWeekday: null,
-    handoverTime: currentPattern?.handoverTime ?? DEFAULT_HANDOVER_TIME,
-    weekdayHandoverTimes: currentPattern?.weekdayHandoverTimes ?? [],
-    handoverLocation: currentPattern?.handoverLocation ?? '',
+    handoverTime: current?.handoverTime ?? DEFAULT_HANDOVER_TIME,
+    weekdayHandoverTimes: current?.weekdayHandoverTimes ?? [],
+    handoverLocation: current?.handoverLocation ?? '',
+    // A child who was added later starts in step with their siblings.
+    ...(unscheduledIds.length > 0 && current),
+    childIds: unscheduledIds.length > 0 ? unscheduledIds : people.childIds,
   };
 }
 
@@ -60,7 +80,8 @@ export function usePatternForm(onSaved?: () => void): PatternForm {
   const people = usePeople();
   const getDraftFields = useDraftFields();
   const [id] = useState(useFamilyScope().services.createId);
-  const form = useForm<PatternValues>({ defaultValues: useDefaultValues() });
+  const currentValues = useCurrentValues();
+  const form = useForm<PatternValues>({ defaultValues: useDefaultValues(currentValues) });
   const values = useWatch({ control: form.control }) as PatternValues;
 
   const draft = useMemo((): PatternForm['draft'] => {
@@ -79,5 +100,8 @@ export function usePatternForm(onSaved?: () => void): PatternForm {
     return { kind: 'patterns', records: [pattern] };
   }, [values, people, id, getDraftFields]);
 
-  return { form, values, draft, submit: useSubmitProposal(form, draft, onSaved) };
+  const copyCurrentPattern =
+    currentValues && (() => form.reset({ ...values, ...currentValues }, { keepDefaultValues: true }));
+
+  return { form, values, draft, submit: useSubmitProposal(form, draft, onSaved), copyCurrentPattern };
 }

@@ -21,8 +21,9 @@ export function HistoryScreen({ navigation }: ScreenProps<'ScheduleHistory'>): R
       <FlatList
         data={listProposals(useSchedule())}
         renderItem={({ item }) => <ProposalCard proposal={item} />}
-        initialNumToRender={6}
-        windowSize={5}
+        initialNumToRender={5}
+        maxToRenderPerBatch={3}
+        windowSize={3}
         contentContainerStyle={useContentStyle()}
         ListEmptyComponent={
           hasChildren ? (

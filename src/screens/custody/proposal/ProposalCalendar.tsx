@@ -32,7 +32,9 @@ export function ProposalCalendar({ proposal }: { proposal: ProposalContent }): R
   );
   const schedule = useMemo(() => previewSchedule(context, proposal), [context, proposal]);
   const childIds = people.getChildren(getProposalChildIds(proposal)).map(({ id }) => id);
-  const days = listCalendarDays(schedule, [], childIds, getMonthGridRange(month, locale.firstWeekday));
+  // As its own preview, the proposal outlines the nights that it covers.
+  const previews = [{ proposal: { ...proposal, id: proposal.records[0].id }, schedule }];
+  const days = listCalendarDays(schedule, previews, childIds, getMonthGridRange(month, locale.firstWeekday));
   const stepMonth = (monthCount: number): void => setMonth(addMonths(month, monthCount));
   return (
     <CalendarCard onStep={stepMonth}>

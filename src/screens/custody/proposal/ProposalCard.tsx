@@ -14,9 +14,9 @@ export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement
   const proposalText = useProposalText();
   const status = getProposalStatus(proposal, useNow());
   const label = [
-    proposalText.getTitle(proposal),
+    status === 'proposed' ? proposalText.getTitle(proposal) : proposalText.getName(proposal),
     status,
-    ...proposalText.listTerms(proposal),
+    ...proposalText.listTerms(proposal).flatMap(({ heading, lines }) => [heading, ...lines]),
     proposal.records[0].note,
   ]
     .filter(Boolean)

@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
-import { getProposalEffect } from '../../../domain/custody/previewProposal';
+import { getProposalEffect } from '../../../domain/custody/proposalEffect';
 import type { ProposalContent } from '../../../domain/custody/proposals';
 import type { Night } from '../../../domain/custody/types';
 import { joinNames } from '../../../domain/text';
@@ -16,7 +16,7 @@ export function ProposalEffects({ proposal }: { proposal: ProposalContent }): Re
   const people = usePeople();
   const context = usePreviewContext();
   const proposalText = useProposalText();
-  const { nightChanges, replacedNights, prevailingNights } = useMemo(
+  const { nightChanges, movedDates, replacedNights, prevailingNights } = useMemo(
     () => getProposalEffect(context, proposal),
     [context, proposal],
   );
@@ -35,6 +35,15 @@ export function ProposalEffects({ proposal }: { proposal: ProposalContent }): Re
           </AppText>
         </Row>
       ))}
+      {/* Swapping every week leaves the totals equal, so a pattern also says how many nights move. */}
+      {proposal.kind === 'patterns' && movedDates.length > 0 && (
+        <Row gap="sm">
+          <Icon name="swap-horizontal" size={14} />
+          <AppText variant="detail" color="textSecondary">
+            {proposalText.describeMovedNights(movedDates)}
+          </AppText>
+        </Row>
+      )}
       {replacedNights.length > 0 && (
         <Notice tone="warning" text={`This replaces nights of ${nameSources(replacedNights)}.`} />
       )}

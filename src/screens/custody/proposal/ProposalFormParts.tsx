@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Controller, useFormContext } from 'react-hook-form';
+import { Controller, useFormContext, useFormState } from 'react-hook-form';
 import { fieldLimits } from '../../../api/generated/fieldLimits';
 import { AppText } from '../../../components/AppText';
 import { RowGroup } from '../../../components/Card';
 import { DateRow } from '../../../components/form/DateRow';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { SubmitButton } from '../../../components/form/SubmitButton';
+import { Notice } from '../../../components/Notice';
 import { usePeople } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
 import type { TermsValues } from './proposalForm';
@@ -73,6 +74,8 @@ export function SendProposalButton({
 }): ReactElement {
   const { control } = useFormContext();
   const { hasCoParent, coParent } = usePeople();
+  // These forms are long, so the field's own error may be off screen.
+  const hasFieldError = Object.keys(useFormState({ control }).errors).some((name) => name !== 'root');
   return (
     <>
       <AppText variant="detail" color="textSecondary" isCentered>
@@ -80,6 +83,7 @@ export function SendProposalButton({
           ? `Nothing changes until ${coParent.displayName} accepts.`
           : 'This applies straight away.'}
       </AppText>
+      {hasFieldError && <Notice text="Something above is missing or needs a change." />}
       <SubmitButton
         control={control}
         title={hasCoParent ? `Send to ${coParent.displayName}` : saveTitle}

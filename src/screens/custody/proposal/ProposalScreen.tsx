@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Card, RowGroup } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
@@ -6,7 +6,7 @@ import { ParentAvatar } from '../../../components/ParentAvatar';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { getProposalStatus, listProposals, type Proposal } from '../../../domain/custody/proposals';
+import { findProposal, getProposalStatus, type Proposal } from '../../../domain/custody/proposals';
 import { capitalize } from '../../../domain/text';
 import { usePeople, useSchedule } from '../../../hooks/useFamily';
 import { useFormatter, useNow } from '../../../hooks/useFamilyTime';
@@ -39,6 +39,7 @@ function StepRow({
 function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
   const isOpen = getProposalStatus(proposal, useNow()) === 'proposed';
   const { status, proposedBy = '', createdAt, decidedBy, decidedAt } = proposal.records[0];
+  const isSetAlone = status === 'accepted' && decidedBy === proposedBy;
   return (
     <>
       <Card>
@@ -59,15 +60,19 @@ function ProposalDetails({ proposal }: { proposal: Proposal }): ReactElement {
           </Card>
         ))}
       <RowGroup>
-        <StepRow action="proposed" parentId={proposedBy} instant={createdAt} />
-        {decidedBy && decidedAt ? <StepRow action={status} parentId={decidedBy} instant={decidedAt} /> : null}
+        <StepRow action={isSetAlone ? 'set' : 'proposed'} parentId={proposedBy} instant={createdAt} />
+        {decidedBy && decidedAt && !isSetAlone ? (
+          <StepRow action={status} parentId={decidedBy} instant={decidedAt} />
+        ) : null}
       </RowGroup>
     </>
   );
 }
 
 export function ProposalScreen({ navigation, route }: ScreenProps<'Proposal'>): ReactElement {
-  const proposal = listProposals(useSchedule()).find(({ id }) => id === route.params.proposalId);
+  const { proposalId } = route.params;
+  const schedule = useSchedule();
+  const proposal = useMemo(() => findProposal(schedule, proposalId), [schedule, proposalId]);
   return (
     <Screen header={<ScreenHeader title="Proposal" onBack={navigation.goBack} />}>
       {proposal ? (

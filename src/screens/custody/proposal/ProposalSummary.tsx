@@ -9,18 +9,20 @@ import { getProposalStatus, type Proposal } from '../../../domain/custody/propos
 import { usePeople } from '../../../hooks/useFamily';
 import { useFormatter, useNow } from '../../../hooks/useFamilyTime';
 import { useProposalText } from '../../../hooks/useProposalText';
+import { useIsLargeText } from '../../../theme';
 import { StatusBadge } from './StatusBadge';
+import { TermsList } from './TermsList';
 
 /** Who proposed what, with every term, the note and the status. One that came to nothing is greyed out. */
 export function ProposalSummary({ proposal }: { proposal: Proposal }): ReactElement {
   const people = usePeople();
   const formatter = useFormatter();
   const proposalText = useProposalText();
+  const isLargeText = useIsLargeText();
   const status = getProposalStatus(proposal, useNow());
   const { proposedBy = '', note, replyBy } = proposal.records[0];
   const isGreyed = status !== 'proposed' && status !== 'accepted';
   const lines = [
-    ...proposalText.listTerms(proposal),
     note && `“${note}”`,
     status === 'proposed' && replyBy && `Reply by ${formatter.formatDate(replyBy, 'short')}`,
   ];
@@ -28,9 +30,11 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }): ReactElem
   return (
     <Column>
       <Row style={styles.top}>
-        <Column style={isGreyed && styles.greyed}>
-          <ParentAvatar parent={people.getParent(proposedBy)} />
-        </Column>
+        {!isLargeText && (
+          <Column style={isGreyed && styles.greyed}>
+            <ParentAvatar parent={people.getParent(proposedBy)} />
+          </Column>
+        )}
         <Column gap="none" isFlexible>
           <Row gap="sm" isWrapping style={styles.titleRow}>
             <AppText variant="rowTitle" color={isGreyed ? 'textSecondary' : 'text'}>
@@ -38,6 +42,7 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }): ReactElem
             </AppText>
             <StatusBadge status={status} />
           </Row>
+          <TermsList proposal={proposal} />
           {lines.filter(Boolean).map((line, index) => (
             <AppText key={index} variant="detail" color="textSecondary">
               {line}

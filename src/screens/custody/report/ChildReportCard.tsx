@@ -7,7 +7,7 @@ import { Emoji } from '../../../components/Emoji';
 import { Column, Row } from '../../../components/Layout';
 import { ParentAvatar } from '../../../components/ParentAvatar';
 import type { NightCounts } from '../../../domain/custody/countNights';
-import { formatCount } from '../../../domain/text';
+import { formatNightCount } from '../../../domain/text';
 import { usePeople } from '../../../hooks/useFamily';
 import { useFormatter } from '../../../hooks/useFamilyTime';
 import { radii } from '../../../theme';
@@ -52,7 +52,7 @@ export function ChildReportCard({
               <ParentAvatar parent={parent} size="small" />
               <Column isFlexible>
                 <AppText>
-                  {parent.label}: {formatCount(nightCount, 'night')}
+                  {parent.label}: {formatNightCount(nightCount)}
                 </AppText>
               </Column>
               <AppText variant="rowTitle">{formatShare(nightCount)}</AppText>
@@ -62,7 +62,7 @@ export function ChildReportCard({
       )}
       {scheduledCount < dateCount && (
         <AppText variant="detail" color="textSecondary">
-          No schedule for {formatCount(dateCount - scheduledCount, 'night')}, which the percentages leave out.
+          No schedule for {formatNightCount(dateCount - scheduledCount)}, which the percentages leave out.
         </AppText>
       )}
     </Card>
