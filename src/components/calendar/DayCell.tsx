@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { getDayOfMonth, type CalendarDate } from '../../domain/calendarDate';
 import { createThemedStyles, radii, typography } from '../../theme';
@@ -15,11 +15,12 @@ interface DayCellProps {
   isSelected: boolean;
   isOutsideMonth: boolean;
   isDisabled: boolean;
+  isFocusable: boolean;
   onPress?(date: CalendarDate): void;
 }
 
 /** A month has up to 42 of these, so a plain day is one text inside its control. */
-export function DayCell({
+export const DayCell = memo(function DayCell({
   date,
   label,
   eventCount,
@@ -27,6 +28,7 @@ export function DayCell({
   isSelected,
   isOutsideMonth,
   isDisabled,
+  isFocusable,
   onPress,
 }: DayCellProps): ReactElement {
   const styles = useStyles();
@@ -59,13 +61,14 @@ export function DayCell({
     <Touchable
       label={isSelected ? `${label}, selected` : label}
       disabled={isDisabled}
+      tabIndex={isFocusable && !isDisabled ? 0 : -1}
       onPress={() => onPress(date)}
       style={styles.cell}
     >
       {content}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   cell: { flex: 1, height: 52, alignItems: 'center', justifyContent: 'center' },

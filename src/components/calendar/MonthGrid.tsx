@@ -18,6 +18,8 @@ interface MonthGridProps {
   eventCountsByDate?: ReadonlyMap<CalendarDate, number>;
   selection?: DateRange | null;
   minimumDate?: CalendarDate;
+  /** Whether a hardware keyboard can reach the days. */
+  isFocusable?: boolean;
   onPressDate?(date: CalendarDate): void;
 }
 
@@ -47,13 +49,14 @@ export function MonthGrid({
   eventCountsByDate,
   selection,
   minimumDate = '',
+  isFocusable = true,
   onPressDate,
 }: MonthGridProps): ReactElement {
   const people = usePeople();
   const formatter = useFormatter();
   const weeks = Array.from({ length: days.length / 7 }, (_, index) => days.slice(index * 7, index * 7 + 7));
 
-  // Rows and cells are keyed by position, so changing the month updates them and mounts nothing.
+  // Rows and cells are keyed by position, so changing `month` updates them and mounts nothing.
   return (
     <View style={styles.grid}>
       <WeekdayLetters />
@@ -72,6 +75,7 @@ export function MonthGrid({
                 isSelected={selection ? isInRange(day.date, selection) : false}
                 isOutsideMonth={!day.date.startsWith(month.slice(0, 7))}
                 isDisabled={day.date < minimumDate}
+                isFocusable={isFocusable}
                 onPress={onPressDate}
               />
             );

@@ -1,35 +1,44 @@
-import { Activity, memo, useDeferredValue, type ReactElement } from 'react';
-import { addMonths, getMonthRange, getMonthStart, type CalendarDate } from '../../../domain/calendarDate';
+import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { addMonths, getMonthStart } from '../../../domain/calendarDate';
 import { useChildFilter, useShownRange, type CalendarStore } from './calendarStore';
-import { MonthView } from './MonthView';
+import { MonthEventsNotice, MonthView } from './MonthView';
 import { WeekView } from './WeekView';
-
-const MonthPage = memo(function MonthPage({
-  monthStart,
-  childId,
-}: {
-  monthStart: CalendarDate;
-  childId: string | null;
-}): ReactElement {
-  return <MonthView range={getMonthRange(monthStart)} childId={childId} />;
-});
 
 /** React renders the neighbouring months while it is idle, so a step only has to reveal one. */
 export function CalendarPages({ store }: { store: CalendarStore }): ReactElement {
   const range = useShownRange(store);
   const childId = useChildFilter(store);
-  // It trails a step, so pages are added and removed after the new month is on screen.
-  const centerDate = useDeferredValue(getMonthStart(range.from));
+  // Both trail the state, so hidden pages are added and updated after the visible one is on screen.
+  const centerMonth = useDeferredValue(range.view === 'month' ? getMonthStart(range.from) : null, null);
+  const hiddenChildId = useDeferredValue(childId);
   if (range.view === 'week') return <WeekView range={range} childId={childId} />;
 
-  const monthStarts = new Set([...[-1, 0, 1].map((offset) => addMonths(centerDate, offset)), range.from]);
+  const nearbyMonths = centerMonth ? [-1, 0, 1].map((offset) => addMonths(centerMonth, offset)) : [];
   return (
     <>
-      {[...monthStarts].map((monthStart) => (
-        <Activity key={monthStart} mode={monthStart === range.from ? 'visible' : 'hidden'}>
-          <MonthPage monthStart={monthStart} childId={childId} />
-        </Activity>
-      ))}
+      <View>
+        {[...new Set([...nearbyMonths, range.from])].map((month) => {
+          const isVisible = month === range.from;
+          return (
+            <View
+              key={month}
+              aria-hidden={!isVisible}
+              style={[styles.page, !isVisible && styles.collapsedPage]}
+            >
+              <MonthView
+                month={month}
+                childId={isVisible ? childId : hiddenChildId}
+                isFocusable={month === (centerMonth ?? month)}
+              />
+            </View>
+          );
+        })}
+      </View>
+      {centerMonth && <MonthEventsNotice month={centerMonth} />}
     </>
   );
 }
+
+// A collapsed page keeps its views and their layout, which `display: 'none'` and <Activity> would discard.
+const styles = StyleSheet.create({ page: { overflow: 'hidden' }, collapsedPage: { height: 0 } });

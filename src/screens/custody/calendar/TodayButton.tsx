@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { isInRange } from '../../../domain/calendarDate';
@@ -10,7 +10,9 @@ import { useShownRange, type CalendarStore } from './calendarStore';
 /** It floats above the tab bar, so nothing moves when it appears. */
 export function TodayButton({ store }: { store: CalendarStore }): ReactElement | null {
   const bottomInset = useBottomInset();
-  if (isInRange(useFormatter().today, useShownRange(store))) return null;
+  // Deferred, so that mounting the button does not delay the new page.
+  const isTodayShown = useDeferredValue(isInRange(useFormatter().today, useShownRange(store)));
+  if (isTodayShown) return null;
   return (
     <View style={[styles.container, { bottom: bottomInset + spacing.sm }]}>
       <Button
