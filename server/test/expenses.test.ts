@@ -61,34 +61,44 @@ describe('POST /expenses', () => {
     });
   });
 
-  it.each([
+  describe.each([
     ['GBP', 100_000_000],
     ['JPY', 1_000_000],
     ['KWD', 1_000_000_000],
-  ])('admits at most 1,000,000 %s', async (currency, amountMinor) => {
-    expect((await postExpense({ currency, amountMinor })).status).toBe(200);
-    expect((await postExpense({ currency, amountMinor: amountMinor + 1 })).body.code).toBe(
-      'amount_too_large',
-    );
+  ])('in %s', (currency, maxAmountMinor) => {
+    it('admits 1,000,000', async () => {
+      expect((await postExpense({ currency, amountMinor: maxAmountMinor })).status).toBe(200);
+    });
+
+    it('refuses one minor unit more', async () => {
+      expect((await postExpense({ currency, amountMinor: maxAmountMinor + 1 })).body.code).toBe(
+        'amount_too_large',
+      );
+    });
   });
 
-  it('names the field of each invalid value', async () => {
-    const cases = [
-      ['amountMinor', 0],
-      ['amountMinor', -5],
-      ['amountMinor', 12.5],
-      ['amountMinor', 1e30],
-      ['currency', 'gbp'],
-      ['splitPayerPct', 101],
-      ['description', ' '],
-      ['category', 'pets'],
-      ['date', '2027-02-30'],
-      ['childId', randomUUID()],
-      ['receiptPhotoId', await addPhoto(alex)],
-      ['receiptPhotoId', await addPhoto(sam, { kind: 'receipt' })],
-    ] as const;
-    for (const [field, value] of cases)
-      expect(await postExpense({ [field]: value })).toMatchObject({ status: 422, body: { field } });
+  it.each([
+    ['amountMinor', 0],
+    ['amountMinor', -5],
+    ['amountMinor', 12.5],
+    ['amountMinor', 1e30],
+    ['currency', 'gbp'],
+    ['splitPayerPct', 101],
+    ['description', ' '],
+    ['category', 'pets'],
+    ['date', '2027-02-30'],
+    ['childId', '00000000-0000-4000-8000-000000000000'],
+  ])('names the field of the invalid %s %j', async (field, value) => {
+    expect(await postExpense({ [field]: value })).toMatchObject({ status: 422, body: { field } });
+  });
+
+  it('refuses an album photo as the receipt', async () => {
+    expect((await postExpense({ receiptPhotoId: await addPhoto(alex) })).body.code).toBe('unknown_receipt');
+  });
+
+  it("refuses the other parent's receipt", async () => {
+    const receiptPhotoId = await addPhoto(sam, { kind: 'receipt' });
+    expect((await postExpense({ receiptPhotoId })).body.code).toBe('unknown_receipt');
   });
 
   it("refuses the id of the other parent's receipt before it is uploaded", async () => {

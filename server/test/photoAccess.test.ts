@@ -94,8 +94,12 @@ describe('an album photo', () => {
 });
 
 describe('a receipt', () => {
-  it('reaches the other parent but not the album', async () => {
+  it('reaches the other parent', async () => {
     expect(await getDownloadStatus(sam.api, await addPhoto(alex, { kind: 'receipt' }))).toBe(200);
+  });
+
+  it('is not in the album', async () => {
+    await addPhoto(alex, { kind: 'receipt' });
     expect((await sam.api.call('GET', '/photos')).records).toEqual([]);
   });
 
