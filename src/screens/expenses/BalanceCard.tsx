@@ -53,7 +53,7 @@ export function BalanceCard({ onSettle }: { onSettle(): void }): ReactElement {
   return (
     <HeroCard>
       <Row isWrapping>
-        <Column gap="none" style={styles.figures}>
+        <Column gap="xs" style={styles.figures}>
           {balances.length === 0 && (
             <Figure caption="Nothing owed" amountText={formatMoney(0, currency)} isMain />
           )}

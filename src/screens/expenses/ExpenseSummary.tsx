@@ -5,7 +5,6 @@ import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import type { Expense } from '../../domain/expenses/types';
 import { usePeople } from '../../hooks/useFamily';
-import { spacing } from '../../theme';
 import { categoryStyles } from './categories';
 import { ExpenseStatusBadge } from './ExpenseStatusBadge';
 import { useFormatMoney } from './useFormatMoney';
@@ -18,7 +17,7 @@ export function ExpenseSummary({ expense }: { expense: Expense }): ReactElement 
   return (
     <Row>
       <IconTile {...categoryStyles[category]} />
-      <Row gap="xs" isWrapping style={styles.content}>
+      <Row gap="sm" isWrapping style={styles.content}>
         <Column gap="none" style={styles.text}>
           <AppText variant="rowTitle" numberOfLines={2}>
             {description}
@@ -35,6 +34,6 @@ export function ExpenseSummary({ expense }: { expense: Expense }): ReactElement 
 
 // Sized by its content, so the row also fits a message bubble that has no width of its own.
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, flexShrink: 1, columnGap: spacing.md },
+  content: { flexGrow: 1, flexShrink: 1 },
   text: { flexGrow: 1, flexShrink: 1 },
 });

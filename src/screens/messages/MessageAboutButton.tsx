@@ -15,5 +15,14 @@ export function MessageAboutButton({ attachment }: { attachment: Attachment }): 
     navigation.navigate('MessagesTab', { screen: 'Messages', pop: true });
   }
 
-  return <Button title="Discuss" icon="chatbubble-outline" variant="card" isFlexible onPress={openThread} />;
+  return (
+    <Button
+      title="Discuss"
+      icon="chatbubble-outline"
+      variant="card"
+      isCompact
+      isFlexible
+      onPress={openThread}
+    />
+  );
 }

@@ -52,8 +52,8 @@ export function PhotoViewer({
 
   const uploader = people.getParent(photo.uploaderId);
   const { date } = toWallTime(photo.uploadedAt, formatter.zone);
-  const takenOn = toWallTime(photo.takenAt ?? photo.uploadedAt, formatter.zone).date;
-  const takenText = takenOn < date ? ` · taken ${formatter.formatDate(takenOn, 'dayMonth')}` : '';
+  const takenDate = toWallTime(photo.takenAt ?? photo.uploadedAt, formatter.zone).date;
+  const takenText = takenDate < date ? ` · taken ${formatter.formatDate(takenDate, 'dayMonth')}` : '';
   // A view-only album is the children's, who know a parent as "Mum" or "Dad".
   const uploaderName = renderActions ? uploader.objectLabel : uploader.nameForChildren;
   return (

@@ -36,6 +36,7 @@ export function ExpenseDetails({ expense }: { expense: Expense }): ReactElement 
           title="Add again"
           icon="repeat"
           variant="card"
+          isCompact
           isFlexible
           onPress={() => navigation.navigate('ExpenseEditor', { mode: 'repeat', expenseId: id })}
         />

@@ -46,7 +46,7 @@ export function SettlementCard({ settlement }: { settlement: Settlement }): Reac
       {notReceivedAt !== null && (
         <Notice
           tone="warning"
-          text={`${creditor.label} marked this as not received · ${formatter.formatInstant(notReceivedAt)}`}
+          text={`${creditor.label} marked this as not received.\n${formatter.formatInstant(notReceivedAt)}`}
         />
       )}
       {canReopen && (
