@@ -57,8 +57,10 @@ const expensePart = definePart({
       </h3>
       ${renderFacts({
         Amount: html`${formatMoney(amountMinor, currency)}, paid by ${renderName(scope, payerId)}`,
-        Shares: html`${renderName(scope, payerId)} ${formatMoney(amountMinor - owedMinor, currency)},
-        ${renderName(scope, debtorId)} ${formatMoney(owedMinor, currency)}`,
+        Shares: html`<div>
+            ${renderName(scope, payerId)}: ${formatMoney(amountMinor - owedMinor, currency)}
+          </div>
+          <div>${renderName(scope, debtorId)}: ${formatMoney(owedMinor, currency)}</div>`,
         For: html`${childId ? renderName(scope, childId) : 'All children'}, ${expense.category}`,
       })}
       ${steps.map((step) => renderStep(scope, step, getVerb(step), renderStepDetail(scope, step)))}`;

@@ -11,7 +11,7 @@ export const styles = new Html(`<style>
   h2 { margin: 6mm 0 2mm; font-size: 15pt; color: #0F2952; break-after: avoid; }
   h3 { margin: 0; font-size: inherit; break-after: avoid; }
   section:first-of-type { break-before: page; }
-  section > p { margin: 0 0 3mm; break-after: avoid; }
+  section > p { margin: 0 0 3mm; break-inside: avoid; break-after: avoid; }
   small, dt, section > p, footer, article > b { color: #44536A; font-weight: 400; }
   small { margin-left: 2mm; font-size: 9pt; }
   dl { display: grid; grid-template-columns: 38mm 1fr; gap: 0.5mm 4mm; margin: 1mm 0; }
