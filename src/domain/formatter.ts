@@ -31,6 +31,7 @@ const dateStyles = {
   /** 22 January 2027 */
   withYear: { day: 'numeric', month: 'long', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
+  monthShortYear: { month: 'short', year: 'numeric' },
   month: { month: 'long' },
   monthShort: { month: 'short' },
   weekday: { weekday: 'long' },

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../../components/IconButton';
 import { PillGroup } from '../../../components/Pills';
@@ -9,11 +9,10 @@ import { useFormatter } from '../../../hooks/useFamilyTime';
 import { spacing } from '../../../theme';
 import { AddMenu } from './AddMenu';
 import { useChildFilter, useShownRange, useStep, type CalendarStore } from './calendarStore';
+import { ViewSwitch } from './ViewSwitch';
 
-const viewOptions = [
-  { value: 'month', label: 'Month' },
-  { value: 'week', label: 'Week' },
-] as const;
+// Below it "September 2027" wraps, which would move the arrows from under the thumb.
+const MIN_WIDTH_FOR_FULL_MONTH = 380;
 
 /** The only part of the header that a step re-renders. */
 function TitledHeader({
@@ -26,8 +25,10 @@ function TitledHeader({
 }): ReactElement {
   const formatter = useFormatter();
   const range = useShownRange(store);
+  const { width, fontScale } = useWindowDimensions();
+  const monthStyle = width < MIN_WIDTH_FOR_FULL_MONTH * fontScale ? 'monthShortYear' : 'monthYear';
   const title =
-    range.view === 'month' ? formatter.formatDate(range.from, 'monthYear') : formatter.formatDateRange(range);
+    range.view === 'month' ? formatter.formatDate(range.from, monthStyle) : formatter.formatDateRange(range);
   return <ScreenHeader title={title} isOverlapped {...props} />;
 }
 
@@ -63,13 +64,7 @@ export function CalendarHeader({ store }: { store: CalendarStore }): ReactElemen
             onChange={(chosenChildId) => store.setState({ chosenChildId })}
           />
         )}
-        <PillGroup
-          isOnHeader
-          label="View"
-          options={viewOptions}
-          value={view}
-          onChange={(nextView) => store.setState({ view: nextView })}
-        />
+        <ViewSwitch value={view} onChange={(nextView) => store.setState({ view: nextView })} />
       </View>
       <AddMenu isVisible={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </TitledHeader>

@@ -10,7 +10,7 @@ import { createThemedStyles, radii, spacing } from '../../../theme';
 
 function Entry({ text, children }: { text: string; children: ReactElement }): ReactElement {
   return (
-    <Row gap="xs" style={useStyles().entry}>
+    <Row gap="sm" style={useStyles().entry}>
       {children}
       <AppText variant="detail" color="textSecondary">
         {text}
@@ -27,8 +27,9 @@ export function Legend({ days }: { days: CalendarDay[] }): ReactElement {
     .filter(({ households }) => households.length <= 1)
     .map(({ households }) => households[0]?.parentId ?? null);
   const splitCount = days.length - wholeNightOwners.length;
+  const hasSchedule = splitCount > 0 || wholeNightOwners.some((id) => id !== null);
   const parentIds = new Set([
-    ...people.parents.map(({ id }) => id),
+    ...(hasSchedule ? people.parents.map(({ id }) => id) : []),
     ...wholeNightOwners.filter((id) => id !== null),
   ]);
 
