@@ -12,7 +12,7 @@ import { createAlreadyInFamilyError } from '../families/service.js';
 import { families } from '../families/tables.js';
 import { getPairedColor } from '../parents/colors.js';
 import { parentType } from '../parents/recordType.js';
-import { findActiveParent, PLACEHOLDER_NAME } from '../parents/service.js';
+import { findActiveParent } from '../parents/service.js';
 import { parents, type ParentRow } from '../parents/tables.js';
 import { invites } from './tables.js';
 
@@ -49,13 +49,11 @@ async function addParent(
   const row =
     write.parents.find((parent) => parent.accountId === accountId) ??
     write.parents.find((parent) => parent.status === 'placeholder');
-  // Without a choice of the joiner's, the children keep the name that they already read.
-  const knownName = row?.nameForChildren === PLACEHOLDER_NAME ? undefined : row?.nameForChildren;
   const fields = {
     accountId,
     status: 'active' as const,
     displayName: input.displayName,
-    nameForChildren: input.nameForChildren || knownName || input.displayName,
+    nameForChildren: input.nameForChildren || input.displayName,
     timezone: input.timezone ?? write.family.timezone,
     color: row && row.color !== inviter.color ? row.color : getPairedColor(inviter.color),
     ...(!row?.joinedAt && { joinedAt: write.now, invitedBy: inviter.id }),
