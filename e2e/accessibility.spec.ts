@@ -1,7 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import type { TestFamily } from '../server/dev/factories';
-import { seedDemoFamily } from '../server/dev/seed/seedDemoFamily';
 import { runScene } from './screenshots/runScene';
 import { scenes } from './screenshots/scenes';
 import { waitForPaint } from './screenshots/variants';
@@ -12,7 +11,7 @@ const test = base.extend<object, { demoFamily: TestFamily }>({
   demoFamily: [
     async ({ workerServer }, use) => {
       await workerServer.setClock(START_TIME);
-      await use(await seedDemoFamily(workerServer.url, await workerServer.getNow()));
+      await use(await workerServer.seedDemoFamily());
     },
     { scope: 'worker' },
   ],

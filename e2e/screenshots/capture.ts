@@ -2,13 +2,13 @@
 import { chromium, type Browser, type Page } from '@playwright/test';
 import { chromiumPath } from '../../playwright.config';
 import type { TestFamily } from '../../server/dev/factories';
-import { seedDemoFamily } from '../../server/dev/seed/seedDemoFamily';
 import { START_TIME } from '../support/fixtures';
 import { TestServer } from '../support/TestServer';
 import { lengthenNames } from './lengthenNames';
 import { runScene } from './runScene';
 import type { Scene } from './scene';
 import { scenes } from './scenes';
+import { exposeFontScale } from './setFontScale';
 import { applyVariant, variants } from './variants';
 
 const CONCURRENT_SCENE_COUNT = 4;
@@ -33,7 +33,12 @@ async function captureScenes(
   const queue = [...selectedScenes];
   async function drainQueue() {
     for (let scene = queue.shift(); scene; scene = queue.shift()) {
-      await runScene(scene, { ...environment, contextOptions, onCapture }).catch((error) => {
+      await runScene(scene, {
+        ...environment,
+        contextOptions,
+        preparePage: exposeFontScale,
+        onCapture,
+      }).catch((error) => {
         console.error(`${scene.name} (${variantNames}): ${error.message}`);
         process.exitCode = 1;
       });
@@ -54,7 +59,7 @@ async function captureAll(scenePattern = '', variantList = Object.keys(variants)
     for (const hasLongNames of [false, true]) {
       const names = variantNames.filter((name) => variants[name].hasLongNames === hasLongNames);
       if (names.length === 0) continue;
-      const demoFamily = await seedDemoFamily(server.url, await server.getNow());
+      const demoFamily = await server.seedDemoFamily();
       if (hasLongNames) await lengthenNames(demoFamily);
       const familyScenes = selectedScenes.filter(({ user }) => !hasLongNames || !user || user === 'sam');
       await captureScenes({ browser, server, demoFamily }, familyScenes, names);

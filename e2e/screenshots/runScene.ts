@@ -9,6 +9,8 @@ interface SceneEnvironment {
   server: TestServer;
   demoFamily: TestFamily;
   contextOptions?: BrowserContextOptions;
+  /** Called once, before the scene starts. */
+  preparePage?(page: Page): Promise<void>;
   /** Called wherever the scene captures a screen. */
   onCapture(page: Page, name: string): Promise<void>;
 }
@@ -16,7 +18,7 @@ interface SceneEnvironment {
 /** Runs `scene` on a new phone, and rejects on an uncaught error in the app. */
 export async function runScene(
   scene: Scene,
-  { browser, server, demoFamily, contextOptions, onCapture }: SceneEnvironment,
+  { browser, server, demoFamily, contextOptions, preparePage, onCapture }: SceneEnvironment,
 ) {
   const family = scene.user === 'newFamily' ? await createFamily(server.url) : demoFamily;
   const accountFactories = {
@@ -40,6 +42,7 @@ export async function runScene(
   }
 
   try {
+    await preparePage?.(page);
     await phone.getByRole('button').first().waitFor();
     await scene.run({ server, phone, family, capture });
   } finally {

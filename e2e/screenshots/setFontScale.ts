@@ -1,5 +1,15 @@
 import type { Page } from '@playwright/test';
 
+/** Reloads the app with a `useWindowDimensions` that reports the scale of `setFontScale` from the next resize on. */
+export async function exposeFontScale(page: Page) {
+  await page.context().route('**/_expo/static/js/**', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('fontScale:1,', 'fontScale:window.fontScale??1,');
+    await route.fulfill({ response, body });
+  });
+  await page.reload();
+}
+
 /**
  * Simulates the system font scale, which react-native-web ignores, for the text that is mounted now.
  * Each text's `allowFontScaling` and `maxFontSizeMultiplier` are read from its React fiber.

@@ -35,6 +35,7 @@ export function waitForPaint(page: Page) {
 /** Changes the appearance of the open screen, which keeps its state. */
 export async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: Variant) {
   await page.emulateMedia({ colorScheme });
+  await page.evaluate(`window.fontScale = ${fontScale}`);
   await page.setViewportSize(viewport);
   await waitForPaint(page);
   await setFontScale(page, fontScale);

@@ -2,6 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { ApiClient } from '../../server/dev/apiClient';
+import { seedDemoFamily } from '../../server/dev/seed/seedDemoFamily';
 
 const repositoryRoot = path.resolve(__dirname, '../..');
 
@@ -55,6 +56,12 @@ export class TestServer {
 
   async setClock(instant: string) {
     await this.advanceClock(Date.parse(instant) - (await this.getNow()).getTime());
+  }
+
+  async seedDemoFamily() {
+    const family = await seedDemoFamily(this.url, await this.getNow());
+    await this.control.call('POST', '/dev/backdated-join', { familyId: family.id });
+    return family;
   }
 
   async listMails(to: string) {

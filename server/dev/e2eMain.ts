@@ -5,6 +5,7 @@ import path from 'node:path';
 import express, { type Express } from 'express';
 import { addHistory } from './bench/addHistory.js';
 import { createTemporaryDatabase, dropDatabase } from './database.js';
+import { backdateJoin } from './seed/backdateJoin.js';
 import { startDevServer } from './startDevServer.js';
 
 const previewDirectory = path.resolve(process.argv[2] as string);
@@ -20,6 +21,10 @@ function extendApp(app: Express): void {
   app.get('/dev/clock', (_request, response) => response.json({ now: server.context.clock.now() }));
   app.post('/dev/history', express.json(), async (request, response) => {
     await addHistory(server.context, request.body.familyId, request.body.dayCount, request.body.seed);
+    response.end();
+  });
+  app.post('/dev/backdated-join', express.json(), async (request, response) => {
+    await backdateJoin(server.context.db, request.body.familyId);
     response.end();
   });
   app.post('/dev/clock', express.json(), async (request, response) => {

@@ -3,6 +3,7 @@ import { eq, inArray } from 'drizzle-orm';
 import { accounts } from '../src/features/accounts/tables.js';
 import { createDatabaseIfMissing, developmentDatabaseUrl } from './database.js';
 import { TEST_CHILD_PIN, TEST_PASSWORD } from './factories.js';
+import { backdateJoin } from './seed/backdateJoin.js';
 import { DEMO_EMAILS, seedDemoFamily } from './seed/seedDemoFamily.js';
 import { startDevServer } from './startDevServer.js';
 
@@ -26,7 +27,8 @@ try {
 
   const isSeeded = (await server.context.db.$count(accounts, eq(accounts.email, DEMO_EMAILS.alex))) > 0;
   if (!isSeeded) {
-    await seedDemoFamily(server.url, new Date(), DEMO_EMAILS);
+    const family = await seedDemoFamily(server.url, new Date(), DEMO_EMAILS);
+    await backdateJoin(server.context.db, family.id);
     // A sign-in link would clear the printed password of an unconfirmed address.
     await server.context.db
       .update(accounts)
