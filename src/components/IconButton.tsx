@@ -11,6 +11,7 @@ interface IconButtonProps {
   onPress(): void;
   variant?: keyof typeof iconColors;
   isDisabled?: boolean;
+  hitSlop?: number;
 }
 
 export function IconButton({
@@ -19,6 +20,7 @@ export function IconButton({
   onPress,
   variant = 'header',
   isDisabled,
+  hitSlop,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
@@ -26,6 +28,7 @@ export function IconButton({
       label={label}
       onPress={() => onPress()}
       disabled={isDisabled}
+      hitSlop={hitSlop}
       style={[styles.button, variant !== 'plain' && styles[variant]]}
     >
       <Icon name={icon} size={22} color={iconColors[variant]} />

@@ -32,7 +32,7 @@ export function Notice({ text, tone = 'danger', children }: NoticeProps): ReactE
     >
       <Row gap="sm" style={styles.message}>
         <Icon name={icons[tone]} size={18} color={tone} />
-        <AppText variant="subhead" color={tone}>
+        <AppText variant="subhead" color={tone} style={styles.text}>
           {text}
         </AppText>
       </Row>
@@ -44,4 +44,5 @@ export function Notice({ text, tone = 'danger', children }: NoticeProps): ReactE
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.control },
   message: { alignItems: 'flex-start' },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -1,11 +1,13 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, radii, spacing, touchTarget } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 
+// Children close sheets too, and need the larger target.
+const CLOSE_HIT_SLOP = (touchTarget.child - touchTarget.parent) / 2;
 const DRAG_START_DISTANCE = 10;
 const DRAG_CLOSE_DISTANCE = 80;
 
@@ -61,7 +63,13 @@ export function Sheet({
                 {title}
               </AppText>
             </Column>
-            <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
+            <IconButton
+              icon="close"
+              label="Close"
+              variant="plain"
+              hitSlop={CLOSE_HIT_SLOP}
+              onPress={onClose}
+            />
           </Row>
         </View>
       </GestureDetector>

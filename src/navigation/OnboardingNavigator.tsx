@@ -5,13 +5,7 @@ import { CreateFamilyScreen } from '../screens/onboarding/CreateFamilyScreen';
 import { FamilySetupScreen } from '../screens/onboarding/FamilySetupScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { NavigationRoot } from './NavigationRoot';
-
-export type OnboardingParamList = {
-  FamilySetup: undefined;
-  CreateFamily: undefined;
-  JoinFamily: undefined;
-  DeleteAccount: undefined;
-};
+import type { OnboardingParamList } from './types';
 
 const Stack = createNativeStackNavigator<OnboardingParamList>();
 

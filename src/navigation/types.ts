@@ -30,6 +30,7 @@ export type OnboardingParamList = {
   FamilySetup: undefined;
   CreateFamily: undefined;
   JoinFamily: undefined;
+  DeleteAccount: undefined;
 };
 
 export type TabName = 'Home' | 'Calendar' | 'Messages' | 'Expenses' | 'Family';

@@ -11,7 +11,7 @@ import { TimeZoneRow } from '../../components/form/TimeZoneRow';
 import { Screen } from '../../components/Screen';
 import { useSession, useSessionController } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
-import type { OnboardingParamList } from '../../navigation/OnboardingNavigator';
+import type { OnboardingParamList } from '../../navigation/types';
 import { parentColors } from '../../theme';
 import { ParentNameFields } from '../family/ParentNameFields';
 import { StepHeader } from './StepHeader';

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSessionController } from '../../hooks/useSession';
-import type { OnboardingParamList } from '../../navigation/OnboardingNavigator';
+import type { OnboardingParamList } from '../../navigation/types';
 import { SessionNotice } from '../auth/SessionNotice';
 
 export function FamilySetupScreen({
