@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { needsAnswerFrom } from '../../domain/expenses/expenseList';
 import { getChildLabel } from '../../domain/expenses/expenseText';
 import type { Expense } from '../../domain/expenses/types';
+import { NO_BREAK_SPACE } from '../../domain/text';
 import { usePeople } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
@@ -28,11 +29,13 @@ export const ExpenseCard = memo(function ExpenseCard({ expense }: { expense: Exp
     expense;
   const needsAnswer = needsAnswerFrom(expense, people.me.id);
   const amountText = formatMoney(amountMinor, currency);
-  const dateText = formatter.formatDate(date, 'dayMonth').replaceAll(' ', '\u00A0');
+  const dateText = formatter.formatDate(date, 'dayMonth').replaceAll(' ', NO_BREAK_SPACE);
   const facts = needsAnswer
     ? [`your share ${formatMoney(owedMinor, currency)}`]
     : [childId && getChildLabel(childId, people), dateText];
-  const detail = [`${people.getParent(payerId).label} paid`, ...facts].filter(Boolean).join(' · ');
+  const detail = [`${people.getParent(payerId).label} paid`, ...facts]
+    .filter(Boolean)
+    .join(`${NO_BREAK_SPACE}· `);
 
   return (
     <Card style={styles.card}>

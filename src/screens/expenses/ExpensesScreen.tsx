@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { OlderRecordsFooter } from '../../components/OlderRecordsFooter';
@@ -12,13 +12,14 @@ import { useFamilyScope, usePeople, useRecords } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
 import { useOlderRecords } from '../../hooks/useOlderRecords';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
-import { spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { ExpenseCard } from './ExpenseCard';
 import { ExpensesHeader } from './ExpensesHeader';
 import { SettlementsLink } from './settlements/SettlementsLink';
 import { SettleSheet } from './settlements/SettleSheet';
 
 const PAGE_SIZE = 200;
+const OVERSCROLL_HEIGHT = 1000;
 
 function MonthHeading({ month }: { month: CalendarDate | null }): ReactElement {
   const formatter = useFormatter();
@@ -45,6 +46,7 @@ function NoExpensesState({ filter }: { filter: ExpenseFilter }): ReactElement {
 }
 
 export function ExpensesScreen(): ReactElement {
+  const styles = useStyles();
   const { api } = useFamilyScope();
   const myId = usePeople().me.id;
   const expenses = useRecords('expenses');
@@ -93,5 +95,12 @@ export function ExpensesScreen(): ReactElement {
   );
 }
 
-// The tall header scrolls with the list, and extends over the list's gutters.
-const styles = StyleSheet.create({ header: { marginHorizontal: -spacing.lg, marginTop: -spacing.lg } });
+const useStyles = createThemedStyles((colors) => ({
+  // The tall header scrolls with the list. It extends over the list's gutters, and over what iOS shows on a pull down.
+  header: {
+    marginHorizontal: -spacing.lg,
+    marginTop: -spacing.lg - OVERSCROLL_HEIGHT,
+    paddingTop: OVERSCROLL_HEIGHT,
+    backgroundColor: colors.header[0],
+  },
+}));

@@ -6,6 +6,7 @@ import { ParentAvatar } from '../../components/ParentAvatar';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { Expense } from '../../domain/expenses/types';
 import type { ParentView } from '../../domain/people';
+import { NO_BREAK_SPACE } from '../../domain/text';
 import { usePeople } from '../../hooks/useFamily';
 import { FigureRow } from './FigureRow';
 import { useFormatMoney } from './useFormatMoney';
@@ -25,7 +26,7 @@ function Share({
       <ParentAvatar parent={parent} size="small" />
       <Column isFlexible>
         <FigureRow figure={<AppText variant="rowTitle">{amountText}</AppText>}>
-          <AppText>{`${caption} · ${percentage}%`}</AppText>
+          <AppText>{`${caption}${NO_BREAK_SPACE}· ${percentage}%`}</AppText>
         </FigureRow>
       </Column>
     </Row>

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { createThemedStyles, radii, spacing, touchTarget, typography } from '../../theme';
+import { NO_BREAK_SPACE } from '../../domain/text';
+import { createThemedStyles, radii, spacing, touchTarget, typography, useIsLargeText } from '../../theme';
 
 const MAX_LINE_COUNT = 5;
-/** Gives an empty last line its height. */
-const NO_BREAK_SPACE = '\u00A0';
+/** More lines of large text would push Send under the keyboard. */
+const MAX_LARGE_LINE_COUNT = 2;
 
 interface ComposerInputProps {
   label: string;
@@ -20,6 +21,7 @@ interface ComposerInputProps {
  */
 export function ComposerInput({ label, placeholder, value, onChange }: ComposerInputProps): ReactElement {
   const styles = useStyles();
+  const maxLineCount = useIsLargeText() ? MAX_LARGE_LINE_COUNT : MAX_LINE_COUNT;
   return (
     <View style={styles.box}>
       {value === '' ? (
@@ -27,7 +29,8 @@ export function ComposerInput({ label, placeholder, value, onChange }: ComposerI
           {placeholder}
         </AppText>
       ) : (
-        <AppText aria-hidden numberOfLines={MAX_LINE_COUNT} style={[styles.text, styles.sizer]}>
+        <AppText aria-hidden numberOfLines={maxLineCount} style={[styles.text, styles.sizer]}>
+          {/* The space gives an empty last line its height. */}
           {value + NO_BREAK_SPACE}
         </AppText>
       )}

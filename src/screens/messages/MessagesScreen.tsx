@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFamilySession, usePeople, useRecords } from '../../hooks/useFamily';
 import { useParentNavigation } from '../../navigation/useParentNavigation';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { Composer } from './Composer';
 import { MessageList, type ThreadItem } from './MessageList';
 
@@ -24,6 +24,7 @@ export function MessagesScreen(): ReactElement {
     (state) => state.outgoing.length > 0,
   );
   const bottomInset = useBottomInset();
+  const isLargeText = useIsLargeText();
   const listRef = useRef<FlatList<ThreadItem>>(null);
   const inviteAction = { title: 'Invite co-parent', onPress: () => navigation.navigate('Invite') };
 
@@ -43,7 +44,7 @@ export function MessagesScreen(): ReactElement {
     <ScreenFrame>
       <ScreenHeader
         title={coParent.displayName}
-        subtitle="Messages can’t be deleted"
+        subtitle={isLargeText ? undefined : 'Messages can’t be deleted'}
         leading={<ParentAvatar parent={coParent} />}
         actions={
           <IconButton
