@@ -1,4 +1,4 @@
-import { createUnreachableError } from '../../src/api/ApiError';
+import { createResponseError, createUnreachableError } from '../../src/api/ApiError';
 import type { FileService } from '../../src/services/files/FileService';
 
 function saveBlob(blob: Blob, name: string): void {
@@ -15,7 +15,8 @@ export function createBrowserFileService(): FileService {
   return {
     async shareDownload({ uri, headers }, { name }) {
       const response = await fetch(uri, { headers }).catch(() => undefined);
-      if (!response?.ok) throw createUnreachableError(`${name} could not be downloaded`);
+      if (!response) throw createUnreachableError(`${name} could not be downloaded`);
+      if (!response.ok) throw createResponseError(response.status, await response.json());
       saveBlob(await response.blob(), name);
     },
     shareContent: async (content, { name, mimeType }) =>

@@ -7,7 +7,8 @@ import { createThemedStyles, spacing, useIsLargeText } from '../theme';
 import { KeyboardScrollView } from './KeyboardScrollView';
 import { SyncNotices } from './SyncNotices';
 
-const OVERSCROLL_HEIGHT = 1000;
+/** How far a scrolling header's colour extends above the content. */
+export const OVERSCROLL_HEIGHT = 1000;
 
 /** The status bar's backdrop and the sync notices. A screen with a virtualized list uses it directly. */
 export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {

@@ -11,6 +11,7 @@ const styles = new Html(`<style>
   a { color: light-dark(#1E4A8A, #9CC2FF); }
   label { display: block; margin-top: 16px; font-weight: 700; }
   input { box-sizing: border-box; width: 100%; margin: 4px 0 16px; padding: 12px; border: 1px solid #8190A5; border-radius: 12px; font: inherit; }
+  ::file-selector-button { margin-right: 12px; padding: 10px 16px; border: 0; border-radius: 8px; background: light-dark(#E8EEF9, #1E3A5F); color: inherit; font: inherit; font-weight: 700; }
   .button { box-sizing: border-box; display: block; width: 100%; padding: 14px; border: 0; border-radius: 12px; background: #1E4A8A; color: #FFF; font: inherit; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer; }
 </style>`);
 

@@ -29,10 +29,12 @@ function toProposalNotification({ id, records: [{ status }] }: Proposal): LocalN
   };
 }
 
+/** An edit makes a message unread again, and so counts as new. */
 function hasNewMessage(before: Message[], after: Message[], parentId: string): boolean {
   if (before === after) return false;
-  const knownIds = new Set(before.map(({ id }) => id));
-  return after.some((message) => !knownIds.has(message.id) && isUnreadBy(message, parentId));
+  const isUnread = (message: Message): boolean => isUnreadBy(message, parentId);
+  const knownIds = new Set(before.filter(isUnread).map(({ id }) => id));
+  return after.some((message) => isUnread(message) && !knownIds.has(message.id));
 }
 
 function listChangedProposals(before: Schedule, after: Schedule, parentId: string): Proposal[] {

@@ -1,5 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
-import { getErrorCode } from '../../api/ApiError';
+import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/Card';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
@@ -9,51 +8,32 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { getEventRange } from '../../domain/events/eventTimes';
-import { useFamilyScope, useRecord } from '../../hooks/useFamily';
 import { useFormatter } from '../../hooks/useFamilyTime';
-import { useRequest } from '../../hooks/useRequest';
+import { useRecordOrFetch } from '../../hooks/useRecordOrFetch';
 import type { ScreenProps } from '../../navigation/types';
 import { DeleteEventButton } from './DeleteEventButton';
 import { EventConflicts } from './EventConflicts';
 import { EventFacts } from './EventFacts';
 
-/** A message can link to an event that is older than the cache, or deleted. */
-function UncachedEvent({ eventId, onBack }: { eventId: string; onBack(): void }): ReactElement {
-  const { api, engine } = useFamilyScope();
-  const load = useCallback(
-    () =>
-      engine.loadHistory('events', async () => {
-        try {
-          return { records: [await api.call('getEvent', { params: { id: eventId } })] };
-        } catch (error) {
-          if (getErrorCode(error) === 'not_found') return { records: [] };
-          throw error;
-        }
-      }),
-    [api, engine, eventId],
-  );
-  const { data, errorText, reload } = useRequest(load);
-
-  return (
-    <Screen header={<ScreenHeader title="Event" onBack={onBack} />}>
-      {data && (
-        <EmptyState
-          icon="calendar-outline"
-          text="This event has been deleted."
-          action={{ title: 'Go back', onPress: onBack }}
-        />
-      )}
-      {errorText && <ErrorState text={errorText} onRetry={reload} />}
-      {!data && !errorText && <SkeletonRows />}
-    </Screen>
-  );
-}
-
 export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactElement {
   const { eventId } = route.params;
-  const event = useRecord('events', eventId);
+  const { record: event, isMissing, errorText, reload } = useRecordOrFetch('events', eventId);
   const formatter = useFormatter();
-  if (!event) return <UncachedEvent eventId={eventId} onBack={navigation.goBack} />;
+  if (!event) {
+    return (
+      <Screen header={<ScreenHeader title="Event" onBack={navigation.goBack} />}>
+        {isMissing && (
+          <EmptyState
+            icon="calendar-outline"
+            text="This event has been deleted."
+            action={{ title: 'Go back', onPress: navigation.goBack }}
+          />
+        )}
+        {errorText && <ErrorState text={errorText} onRetry={reload} />}
+        {!isMissing && !errorText && <SkeletonRows />}
+      </Screen>
+    );
+  }
 
   return (
     <Screen

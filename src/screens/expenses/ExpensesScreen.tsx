@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { OlderRecordsFooter } from '../../components/OlderRecordsFooter';
-import { ScreenFrame, useContentStyle } from '../../components/Screen';
+import { OVERSCROLL_HEIGHT, ScreenFrame, useContentStyle } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { getYear, type CalendarDate } from '../../domain/calendarDate';
@@ -19,7 +19,6 @@ import { SettlementsLink } from './settlements/SettlementsLink';
 import { SettleSheet } from './settlements/SettleSheet';
 
 const PAGE_SIZE = 200;
-const OVERSCROLL_HEIGHT = 1000;
 
 function MonthHeading({ month }: { month: CalendarDate | null }): ReactElement {
   const formatter = useFormatter();

@@ -236,6 +236,13 @@ describe('a background sync', () => {
     ]);
   });
 
+  it('raises a notification when a message that was read is edited', async () => {
+    const message = buildMessage({ readBy: ['A'] });
+    const { notifications, syncAgain } = await syncClosedApp({ messages: [message] });
+    await syncAgain({ records: { messages: [{ ...message, body: 'At 5', readBy: [] }] } });
+    expect(notifications.presented).toMatchObject([{ title: 'New message' }]);
+  });
+
   it("raises a notification for the other parent's proposal", async () => {
     const { notifications, syncAgain } = await syncClosedApp({});
     const override = buildOverride('2027-01-22', '2027-01-23', 'B', proposedBySam);
