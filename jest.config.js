@@ -18,4 +18,4 @@ const screenProjects = ['ios', 'android'].map((platform) => ({
   setupFiles: ['<rootDir>/test/setup.ts'],
 }));
 
-module.exports = { testTimeout: 30_000, projects: [...logicProjects, ...screenProjects] };
+module.exports = { testTimeout: 30_000, maxWorkers: '100%', projects: [...logicProjects, ...screenProjects] };

@@ -1,9 +1,5 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
-
-export const chromiumPath =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser').toString().trim();
+import { launchOptions } from './e2e/support/launchOptions';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,7 +11,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

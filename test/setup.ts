@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React captures a stack for every element in development, and Jest's limit of 100 frames makes that a fifth of the run.
+Error.stackTraceLimit = 10;
+
 /* eslint-disable @typescript-eslint/no-require-imports -- a jest.mock factory cannot use imports */
 jest.mock(
   'react-native-safe-area-context',

@@ -1,8 +1,8 @@
 // Captures screens into screenshots/<variant>/. Usage: capture.ts [scene name pattern] [comma-separated variants]
 import { chromium, type Browser, type Page } from '@playwright/test';
-import { chromiumPath } from '../../playwright.config';
 import type { TestFamily } from '../../server/dev/factories';
 import { START_TIME } from '../support/fixtures';
+import { launchOptions } from '../support/launchOptions';
 import { TestServer } from '../support/TestServer';
 import { lengthenNames } from './lengthenNames';
 import { runScene } from './runScene';
@@ -50,10 +50,7 @@ async function captureScenes(
 async function captureAll(scenePattern = '', variantList = Object.keys(variants).join()) {
   const selectedScenes = scenes.filter(({ name }) => new RegExp(scenePattern).test(name));
   const variantNames = variantList.split(',');
-  const [server, browser] = await Promise.all([
-    TestServer.start(),
-    chromium.launch({ executablePath: chromiumPath }),
-  ]);
+  const [server, browser] = await Promise.all([TestServer.start(), chromium.launch(launchOptions)]);
   try {
     await server.setClock(START_TIME);
     for (const hasLongNames of [false, true]) {

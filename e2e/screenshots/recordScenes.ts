@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { openPrintTab, openRecordExport, shareFile, verifyFile } from '../support/recordSteps';
+import { openRecordExport, shareFile, verifyFile } from '../support/recordSteps';
 import type { Scene } from './scene';
 
 export const recordScenes: Scene[] = [
@@ -18,7 +18,7 @@ export const recordScenes: Scene[] = [
   },
   {
     name: 'records-export',
-    async run({ server, phone, capture }) {
+    async run({ server, phone, capture, capturePdf }) {
       await openRecordExport(phone);
       await capture('form');
       const request = new Promise<() => Promise<void>>((resolve) =>
@@ -31,9 +31,7 @@ export const recordScenes: Scene[] = [
       )();
       const file = await readFile(await shareFile(phone, 'Share the original'));
       await capture('ready');
-      await (
-        await openPrintTab(phone, 'Share a PDF copy')
-      ).pdf({ format: 'A4', path: 'screenshots/record.pdf' });
+      await capturePdf('Share a PDF copy');
       await phone.press('Create another record');
       await phone.setServerDown(true);
       await phone.press('Create record');
@@ -52,11 +50,11 @@ export const recordScenes: Scene[] = [
   },
   {
     name: 'records-calendars',
-    async run({ phone, capture }) {
+    async run({ phone, capture, capturePdf }) {
       await phone.openTab('Calendar');
       await phone.press(/^Fridge calendar/);
       await capture('fridge');
-      await (await openPrintTab(phone, 'Print')).pdf({ format: 'A4', path: 'screenshots/fridge.pdf' });
+      await capturePdf('Print');
       await phone.press('Back');
       await phone.press(/^Phone calendar/);
       await phone.page.evaluate(() => localStorage.setItem('calendar.permission', 'denied'));

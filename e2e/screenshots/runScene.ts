@@ -1,6 +1,7 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import { createAccount, createFamily, createSoleParent, type TestFamily } from '../../server/dev/factories';
 import { launchPhone } from '../support/fixtures';
+import { openPrintTab } from '../support/recordSteps';
 import type { TestServer } from '../support/TestServer';
 import type { Scene } from './scene';
 
@@ -9,6 +10,7 @@ interface SceneEnvironment {
   server: TestServer;
   demoFamily: TestFamily;
   contextOptions?: BrowserContextOptions;
+  pdfDirectory?: string;
   /** Called once, before the scene starts. */
   preparePage?(page: Page): Promise<void>;
   /** Called wherever the scene captures a screen. */
@@ -18,7 +20,7 @@ interface SceneEnvironment {
 /** Runs `scene` on a new phone, and rejects on an uncaught error in the app. */
 export async function runScene(
   scene: Scene,
-  { browser, server, demoFamily, contextOptions, preparePage, onCapture }: SceneEnvironment,
+  { browser, server, demoFamily, contextOptions, pdfDirectory, preparePage, onCapture }: SceneEnvironment,
 ) {
   const family = scene.user === 'newFamily' ? await createFamily(server.url) : demoFamily;
   const accountFactories = {
@@ -41,10 +43,16 @@ export async function runScene(
     await onCapture(page, `${scene.name}-${name}`);
   }
 
+  async function capturePdf(buttonName: string) {
+    if (!pdfDirectory) return;
+    const tab = await openPrintTab(phone, buttonName);
+    await tab.pdf({ format: 'A4', path: `${pdfDirectory}/${scene.name}.pdf` });
+  }
+
   try {
     await preparePage?.(page);
     await phone.getByRole('button').first().waitFor();
-    await scene.run({ server, phone, family, capture });
+    await scene.run({ server, phone, family, capture, capturePdf });
   } finally {
     await page.context().close();
   }

@@ -8,6 +8,8 @@ export interface SceneContext {
   /** Scenes share the seeded demo family, so one that changes data uses `user: 'newFamily'` to get its own. */
   family: TestFamily;
   capture(name: string): Promise<void>;
+  /** Saves what the button prints, where the run keeps files. */
+  capturePdf(buttonName: string): Promise<void>;
 }
 
 /** A walk through some screens that captures each on the way. */
