@@ -1,5 +1,5 @@
 import type { Schemas } from '../../api/types';
-import { getMonthStart, type CalendarDate } from '../calendarDate';
+import { getDayOfMonth, getMonthStart, type CalendarDate } from '../calendarDate';
 import { groupBy, sortBy } from '../collections';
 import { toWallTime, type Zone } from '../familyTime';
 import { memoizeByReference } from '../memoize';
@@ -17,14 +17,15 @@ export const listAlbumPhotos = memoizeByReference((photos: Photo[]): Photo[] =>
   ),
 );
 
-// Converting an instant is slow, and the rows are rebuilt for thousands of photos on each new page.
-const getMonthReader = memoizeByReference((zone: Zone) =>
-  memoizeByReference((photo: Photo) => getMonthStart(toWallTime(photo.uploadedAt, zone).date)),
-);
+/** Converting an instant is slow, and only on a month's first and last days can a time zone change the month. */
+function getUploadMonth({ uploadedAt }: Photo, zone: Zone): CalendarDate {
+  const utcDay = getDayOfMonth(uploadedAt);
+  return getMonthStart(utcDay > 1 && utcDay < 28 ? uploadedAt : toWallTime(uploadedAt, zone).date);
+}
 
 /** A heading for each month of upload, followed by that month's photos in rows of `columnCount`. */
 export function listAlbumRows(photos: Photo[], zone: Zone, columnCount: number): AlbumRow[] {
-  return [...groupBy(photos, getMonthReader(zone))].flatMap(([month, monthPhotos]) => [
+  return [...groupBy(photos, (photo) => getUploadMonth(photo, zone))].flatMap(([month, monthPhotos]) => [
     { key: month, month },
     ...Array.from({ length: Math.ceil(monthPhotos.length / columnCount) }, (_, rowIndex) => ({
       key: `${month}:${rowIndex}`,

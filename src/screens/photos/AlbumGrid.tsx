@@ -1,5 +1,6 @@
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { AppText } from '../../components/AppText';
 import { OlderRecordsFooter } from '../../components/OlderRecordsFooter';
 import { useContentStyle } from '../../components/Screen';
@@ -32,6 +33,33 @@ const PhotoCell = memo(function PhotoCell({ photo, onOpen }: { photo: Photo; onO
   );
 });
 
+function GridRow({
+  row,
+  columnCount,
+  onOpen,
+}: {
+  row: AlbumRow;
+  columnCount: number;
+  onOpen(id: string): void;
+}): ReactElement {
+  const formatter = useFormatter();
+  if ('month' in row)
+    return (
+      <AppText role="heading" variant="section" style={styles.month}>
+        {formatter.formatDate(row.month, 'monthYear')}
+      </AppText>
+    );
+  return (
+    <View style={styles.row}>
+      {Array.from({ length: columnCount }, (_, index) => {
+        const photo = row.photos[index];
+        if (!photo) return <View key={index} style={styles.cell} />;
+        return <PhotoCell key={photo.id} photo={photo} onOpen={onOpen} />;
+      })}
+    </View>
+  );
+}
+
 interface AlbumGridProps {
   /** Shown when the album has no photo. */
   emptyState: ReactElement | null;
@@ -58,32 +86,17 @@ export function AlbumGrid({
   const older = useOlderRecords('photos', 'album', (cursor) =>
     api.call('listPhotos', { query: { cursor, limit: PAGE_SIZE } }),
   );
-  const [openId, setOpenId] = useState<string>();
-
-  function renderRow(row: AlbumRow): ReactElement {
-    if ('month' in row)
-      return (
-        <AppText role="heading" variant="section" style={styles.month}>
-          {formatter.formatDate(row.month, 'monthYear')}
-        </AppText>
-      );
-    return (
-      <View style={styles.row}>
-        {Array.from({ length: columnCount }, (_, index) => {
-          const photo = row.photos[index];
-          if (!photo) return <View key={index} style={styles.cell} />;
-          return <PhotoCell key={photo.id} photo={photo} onOpen={setOpenId} />;
-        })}
-      </View>
-    );
-  }
+  // A store and not component state, so that opening or turning a photo does not re-render the grid.
+  const [openIdStore] = useState(() => createStore<string | undefined>(() => undefined));
 
   return (
     <>
       <FlatList
         testID="album"
         data={rows}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={({ item }) => (
+          <GridRow row={item} columnCount={columnCount} onOpen={openIdStore.setState} />
+        )}
         initialNumToRender={8}
         windowSize={5}
         onEndReached={() => older.status === 'idle' && older.loadMore()}
@@ -96,8 +109,7 @@ export function AlbumGrid({
       />
       <PhotoViewer
         photos={photos}
-        photoId={openId}
-        onChange={setOpenId}
+        openIdStore={openIdStore}
         onEndReached={older.loadMore}
         renderActions={renderActions}
       />

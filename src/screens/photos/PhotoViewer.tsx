@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
 import { toWallTime } from '../../domain/familyTime';
@@ -23,10 +24,8 @@ function AlbumImage({ id }: { id: string }): ReactElement {
 
 interface PhotoViewerProps {
   photos: Photo[];
-  /** The photo on screen. The viewer is closed while it is not in `photos`. */
-  photoId: string | undefined;
-  /** Called with undefined to close. */
-  onChange(photoId: string | undefined): void;
+  /** The id of the photo on screen. The viewer is closed while it is not in `photos`. */
+  openIdStore: StoreApi<string | undefined>;
   onEndReached?(): void;
   /** Without it, the viewer is view-only. */
   renderActions?(photo: Photo): ReactNode;
@@ -34,19 +33,19 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({
   photos,
-  photoId,
-  onChange,
+  openIdStore,
   onEndReached,
   renderActions,
 }: PhotoViewerProps): ReactElement | null {
   const people = usePeople();
   const formatter = useFormatter();
+  const photoId = useStore(openIdStore);
   const index = photos.findIndex(({ id }) => id === photoId);
   const photo = photos[index];
   if (!photo) return null;
 
   function showIndex(nextIndex: number): void {
-    onChange(photos[nextIndex]?.id);
+    openIdStore.setState(photos[nextIndex]?.id);
     if (nextIndex >= photos.length - PREFETCH_DISTANCE) onEndReached?.();
   }
 
@@ -61,7 +60,7 @@ export function PhotoViewer({
       title={formatter.formatDate(date)}
       subtitle={`Added by ${uploaderName}${takenText}`}
       actions={renderActions?.(photo)}
-      onClose={() => onChange(undefined)}
+      onClose={() => openIdStore.setState(undefined)}
     >
       <ZoomPager
         pages={photos}
