@@ -36,6 +36,7 @@ async function captureScenes(
       await runScene(scene, {
         ...environment,
         contextOptions,
+        pdfDirectory: 'screenshots',
         preparePage: exposeFontScale,
         onCapture,
       }).catch((error) => {
