@@ -83,8 +83,12 @@ export function AlbumGrid({
     () => listAlbumRows(photos, formatter.zone, columnCount),
     [photos, formatter.zone, columnCount],
   );
-  const older = useOlderRecords('photos', 'album', (cursor) =>
-    api.call('listPhotos', { query: { cursor, limit: PAGE_SIZE } }),
+  const older = useOlderRecords(
+    'photos',
+    'album',
+    (cursor) => api.call('listPhotos', { query: { cursor, limit: PAGE_SIZE } }),
+    // A large album fills many screens from the cache.
+    { isLazy: photos.length >= MIN_PAGED_PHOTO_COUNT },
   );
   // A store and not component state, so that opening or turning a photo does not re-render the grid.
   const [openIdStore] = useState(() => createStore<string | undefined>(() => undefined));

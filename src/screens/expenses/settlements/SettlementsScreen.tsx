@@ -19,6 +19,7 @@ export function SettlementsScreen({ navigation }: ScreenProps<'Settlements'>): R
       <FlatList
         data={sortBy(useRecords('settlements'), ({ createdAt }) => createdAt, 'desc')}
         renderItem={({ item }) => <SettlementCard settlement={item} />}
+        initialNumToRender={5}
         windowSize={5}
         contentContainerStyle={useContentStyle()}
       />
