@@ -1,19 +1,12 @@
 import pg from 'pg';
 import { beforeAll, expect, it, vi } from 'vitest';
+import { buildEvent } from '../dev/eventFactories.js';
 import { createFamily, type TestFamily } from '../dev/factories.js';
 import { findSession } from '../src/features/accounts/sessions.js';
 import { setUpServer } from './support/testServer.js';
 
 const server = setUpServer();
-const event = {
-  title: 'Dentist',
-  start: '2090-01-01T10:00:00Z',
-  end: null,
-  allDay: false,
-  location: '',
-  childIds: [],
-  reminderOffsets: [],
-};
+const event = buildEvent();
 let family: TestFamily;
 
 beforeAll(async () => {
